@@ -1,0 +1,14 @@
+import fs from 'node:fs';
+import {fileURLToPath} from 'node:url';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Under Jest, Skia.Data.fromURI calls fetch, and Node's fetch rejects file URLs.
+const fetchFromNetwork = global.fetch;
+global.fetch = async (url, options) =>
+  String(url).startsWith('file://')
+    ? new Response(fs.readFileSync(fileURLToPath(url)))
+    : fetchFromNetwork(url, options);
