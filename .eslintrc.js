@@ -33,6 +33,7 @@ module.exports = {
       'error',
       {zones: [...layerZones, {target: 'dev', from: 'platform'}]},
     ],
+    'react/react-in-jsx-scope': 'off',
     // Pixel and file-format code operates on bits.
     'no-bitwise': 'off',
     'no-restricted-imports': [

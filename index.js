@@ -1,9 +1,11 @@
-/**
- * @format
- */
+import './platform/polyfills';
+import {createServices} from './platform/createServices';
+import {registerScreens} from './platform/navigation/registerScreens';
+import {createStore} from './store/createStore';
+import {launchApp} from './store/thunks/launchApp';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+const services = createServices();
+const store = createStore(services);
 
-AppRegistry.registerComponent(appName, () => App);
+registerScreens(services, store);
+store.dispatch(launchApp());

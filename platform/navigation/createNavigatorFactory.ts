@@ -1,0 +1,74 @@
+import {Navigation} from 'react-native-navigation';
+import type {
+  NavigationButtonId,
+  Navigator,
+  ScreenName,
+} from '../../services/Navigator';
+import {SCREENS} from '../../views/screens';
+import {buildScreenLayout, buildStackLayout} from './layouts';
+
+const HARDWARE_BACK_BUTTON_ID = 'RNN.hardwareBackButton';
+
+const isModal = (name: ScreenName) => SCREENS[name].presentation === 'modal';
+
+type CreateNavigator = (componentId: string, name: ScreenName) => Navigator;
+
+export const createNavigatorFactory = (): CreateNavigator => {
+  const events = Navigation.events();
+
+  const visibilityListeners = new Set<() => void>();
+  let visibleComponentId: string | undefined;
+  events.registerComponentDidAppearListener(({componentId}) => {
+    visibleComponentId = componentId;
+    visibilityListeners.forEach(listener => listener());
+  });
+
+  // UIKit drops a command that arrives during a transition, as when a file is
+  // refused while Analyzing is still sliding in.
+  let lastCommand: Promise<unknown> = Promise.resolve();
+  const enqueueCommand = async (command: () => Promise<unknown>) => {
+    lastCommand = lastCommand.then(command, command);
+    await lastCommand;
+  };
+
+  return (componentId, name) => ({
+    openScreen: route =>
+      enqueueCommand(() =>
+        isModal(route.name)
+          ? Navigation.showModal(buildStackLayout(route))
+          : Navigation.push(componentId, buildScreenLayout(route)),
+      ),
+    replaceScreen: route =>
+      enqueueCommand(() =>
+        Navigation.setStackRoot(componentId, [
+          buildScreenLayout({name: 'Home'}),
+          buildScreenLayout(route),
+        ]),
+      ),
+    closeScreen: () =>
+      enqueueCommand(() =>
+        isModal(name)
+          ? Navigation.dismissModal(componentId)
+          : Navigation.pop(componentId),
+      ),
+    addButtonListener: listener => {
+      const subscription = events.registerNavigationButtonPressedListener(
+        event => {
+          if (event.componentId === componentId) {
+            listener(
+              event.buttonId === HARDWARE_BACK_BUTTON_ID
+                ? 'back'
+                : (event.buttonId as NavigationButtonId),
+            );
+          }
+        },
+      );
+      return () => subscription.remove();
+    },
+    isVisible: () => visibleComponentId === componentId,
+    addVisibilityListener: listener => {
+      visibilityListeners.add(listener);
+      return () => visibilityListeners.delete(listener);
+    },
+  });
+};
