@@ -18,11 +18,33 @@ export type FilterId =
   | 'noir'
   | 'invert';
 
+export interface FilterParams {
+  /** 0 is grey and 1 is unchanged. */
+  saturation: number;
+  /** Each channel's share of that grey. The three weights sum to 1. */
+  redWeight: number;
+  greenWeight: number;
+  blueWeight: number;
+  /** Multipliers, for all channels and for each. */
+  gain: number;
+  redGain: number;
+  greenGain: number;
+  blueGain: number;
+  /** Multiplies the distance from middle grey; -1 inverts. */
+  contrast: number;
+  /** Added fractions of the full range, for all channels and for each. */
+  offset: number;
+  redOffset: number;
+  greenOffset: number;
+  blueOffset: number;
+}
+
 export interface Filter {
   id: FilterId;
   name: string;
   kind: 'color' | 'tone' | 'monochrome' | 'effect';
-  params: Record<string, number>;
+  /** An omitted parameter leaves the image unchanged. */
+  params: Partial<FilterParams>;
 }
 
 export interface FilterSelection {
