@@ -4,3 +4,8 @@ import type {Size} from '../geometry';
 export interface PixelBuffer extends Size {
   data: Uint8Array;
 }
+
+/** One 8-bit luma value for each pixel, in row order. */
+export interface LumaPlane extends Size {
+  values: Uint8Array;
+}

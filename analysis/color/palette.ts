@@ -1,0 +1,51 @@
+import {waitForNextBatch} from '../batching';
+import type {PixelBuffer} from '../pixels/types';
+import {groupColors} from './groupColors';
+import {formatHex} from './hex';
+import {clusterColors} from './kMeans';
+import {createRandomGenerator} from './random';
+import {samplePixels} from './samplePixels';
+import type {ColorSwatch} from './types';
+import type {WeightedColor} from './weightedColor';
+
+export const PALETTE_LONG_SIDE = 128;
+export const MAX_SWATCH_COUNT = 6;
+const RESTART_COUNT = 6;
+const RANDOM_SEED = 20240716;
+
+const createSwatches = (
+  centers: WeightedColor[],
+  pixelCount: number,
+): ColorSwatch[] =>
+  [...centers]
+    .sort((first, second) => second.weight - first.weight)
+    .map(({r, g, b, weight}, index) => {
+      const color = {r: Math.round(r), g: Math.round(g), b: Math.round(b)};
+      return {
+        hex: formatHex(color),
+        ...color,
+        share: weight / pixelCount,
+        rank: index + 1,
+      };
+    });
+
+/** Returns up to six dominant colors. The same pixels give the same palette. */
+export const computePalette = async (
+  pixels: PixelBuffer,
+  signal: AbortSignal,
+): Promise<ColorSwatch[]> => {
+  await waitForNextBatch(signal);
+  const getRandom = createRandomGenerator(RANDOM_SEED);
+  const sample = samplePixels(pixels, PALETTE_LONG_SIDE, getRandom);
+  const points = groupColors(sample);
+
+  let best = clusterColors(points, MAX_SWATCH_COUNT, getRandom);
+  for (let restart = 0; restart < RESTART_COUNT; restart++) {
+    await waitForNextBatch(signal);
+    const clustering = clusterColors(points, MAX_SWATCH_COUNT, getRandom);
+    if (clustering.error < best.error) {
+      best = clustering;
+    }
+  }
+  return createSwatches(best.centers, sample.width * sample.height);
+};
