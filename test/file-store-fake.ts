@@ -6,6 +6,8 @@ import type {FileStore} from '../services/FileStore';
 export const readFileBytes = uri =>
   new Uint8Array(fs.readFileSync(fileURLToPath(uri)));
 
+export const doesPathExist = uri => fs.existsSync(fileURLToPath(uri));
+
 /** Returns the relative path of every file under directoryUri, sorted. */
 export const listFilePaths = directoryUri => {
   const directory = fileURLToPath(directoryUri);

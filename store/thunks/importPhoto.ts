@@ -14,6 +14,7 @@ import {
 import type {AppThunk} from '../types';
 import {createRecord, type ImportRequest} from './createRecord';
 import {enforceHistoryLimit} from './enforceHistoryLimit';
+import {runAnalysis} from './runAnalysis';
 import {trackEvent} from './trackEvent';
 
 export interface StartedImport {
