@@ -1,5 +1,6 @@
 // Name prefixes of the packages that are published as ES modules or JSX.
 const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@exodus/bytes',
   '@react-native',
   '@reduxjs/toolkit',
   '@shopify/react-native-skia',
