@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#6EC1FF</color>
+</resources>

@@ -1,0 +1,6 @@
+<!-- build.gradle merges this into a release build while analyticsUrl in app.json is unset. -->
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
