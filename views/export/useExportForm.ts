@@ -1,0 +1,69 @@
+import {useFormik} from 'formik';
+import {useRef, useState} from 'react';
+import type {Analysis} from '../../analysis/types';
+import {getDefaultExportOptions} from '../../export/defaultOptions';
+import type {ExportOptions} from '../../export/types';
+import type {ErrorCode} from '../../services/AppError';
+import {selectExportJob} from '../../store/exportJob';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {exportAnalysis} from '../../store/thunks/exportAnalysis';
+import {strings} from './strings';
+import {useForegroundToast} from './useForegroundToast';
+
+type Destination = 'share' | 'photos';
+
+export const useExportForm = (analysis: Analysis) => {
+  const dispatch = useAppDispatch();
+  const showToast = useForegroundToast();
+  const job = useAppSelector(selectExportJob);
+  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
+  // Refs, because both taps of a double tap can arrive before the next render.
+  const destinationRef = useRef<Destination>('share');
+  const isSubmittingRef = useRef(false);
+
+  const formik = useFormik<ExportOptions>({
+    initialValues: getDefaultExportOptions(analysis),
+    validateOnChange: false,
+    onSubmit: async options => {
+      const destination = destinationRef.current;
+      const nextErrorCode = await dispatch(
+        exportAnalysis({analysisId: analysis.id, options, destination}),
+      );
+      setErrorCode(nextErrorCode);
+      if (!nextErrorCode) {
+        showToast(strings.successes[destination]);
+      }
+    },
+  });
+
+  // A job outlives the screen, so it can be building before this form submits.
+  const buildingStage = job?.state === 'building' ? job.stage : null;
+  const isExporting = formik.isSubmitting || buildingStage !== null;
+
+  const changeOptions = (changes: Partial<ExportOptions>) => {
+    // The summary must keep describing the files that are being built.
+    if (!isExporting) {
+      formik.setValues(options => ({...options, ...changes}));
+    }
+  };
+
+  const startExport = async (destination: Destination) => {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    destinationRef.current = destination;
+    await formik.submitForm();
+    isSubmittingRef.current = false;
+  };
+
+  return {
+    options: formik.values,
+    isExporting,
+    buildingStage,
+    errorCode,
+    changeOptions,
+    startExport,
+    dismissError: () => setErrorCode(null),
+  };
+};
