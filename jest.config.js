@@ -4,9 +4,12 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@react-native',
   '@reduxjs/toolkit',
   '@shopify/react-native-skia',
+  'fontkit',
   'immer',
+  'plist',
   'react-native',
   'react-redux',
+  'unicode-',
   'uuid',
 ];
 
