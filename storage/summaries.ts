@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk';
 import omit from 'lodash/omit';
-import {yieldToEventLoop} from '../analysis/batching';
 import type {Analysis} from '../analysis/types';
 import type {KeyValueStore} from '../services/KeyValueStore';
 import {getRecordFileUris} from './paths';
@@ -9,6 +8,7 @@ import {DERIVED_FIELDS, isStoredSummary} from './summarySchema';
 import type {StorageServices, UnreadableRecord} from './types';
 import {parseVersioned, serializeVersioned} from './versionedJson';
 
+// The JS thread is free during each native read, between two batches of parsing.
 const SUMMARIES_PER_BATCH = 200;
 
 export interface StoredHistory {
@@ -55,9 +55,6 @@ export const readSummaries = async ({
       const fileUris = getRecordFileUris(fileStore, id, result.data.format);
       analyses.push({...result.data, ...fileUris, id});
     });
-    if (batchIds.length === SUMMARIES_PER_BATCH) {
-      await yieldToEventLoop();
-    }
   }
   // Listing these as damaged would invite the user to delete intact records.
   if (ids.length > 1 && !hasReadText) {

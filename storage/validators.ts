@@ -22,7 +22,7 @@ export const isArrayOf =
 export const hasShape =
   <Shape>(fields: Record<keyof Shape, Validator>) =>
   (value: unknown): value is Shape =>
-    conformsTo(value as Shape, fields);
+    conformsTo(value, fields);
 
 export const isGrade = isOneOf('good', 'fair', 'poor');
 

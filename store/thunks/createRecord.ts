@@ -1,9 +1,10 @@
+import noop from 'lodash/noop';
 import {type Analysis, type PhotoSource, STEPS} from '../../analysis/types';
 import {MAX_INTENSITY} from '../../filters/filterMatrix';
 import {getErrorCode} from '../../services/AppError';
 import type {PickedPhoto} from '../../services/PhotoLibrary';
 import {importFiles} from '../../storage/importFiles';
-import {discardRecordData} from '../../storage/removal';
+import {discardRecordData, removeSummary} from '../../storage/removal';
 import {EMPTY_REPORT, writeReport} from '../../storage/reports';
 import {writeSummary} from '../../storage/summaries';
 import {createStepStatuses} from '../analysisChanges';
@@ -47,6 +48,8 @@ export const createRecord =
       });
       return null;
     } catch (error) {
+      // iOS keeps a rejected write in memory and stores it with the next one.
+      await removeSummary(services.keyValueStore, id).catch(noop);
       await discardRecordData(services, id);
       return getErrorCode(error, 'storageFailed');
     }
