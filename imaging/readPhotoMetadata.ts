@@ -1,0 +1,32 @@
+import {buildAllTags} from '../analysis/metadata/allTags';
+import {getCaptureFields} from '../analysis/metadata/captureFields';
+import {findDisclosures} from '../analysis/metadata/disclosures';
+import {buildImageInfo} from '../analysis/metadata/imageInfo';
+import {getPositionFields} from '../analysis/metadata/position';
+import type {PhotoMetadata} from '../analysis/metadata/types';
+import type {FileStore} from '../services/FileStore';
+import {openReader} from './bufferedReader';
+import {readContainer} from './readContainer';
+import {readTags} from './tags/readTags';
+
+/** Damaged or missing metadata gives null fields, never a rejection. */
+export const readPhotoMetadata = async (
+  fileStore: FileStore,
+  uri: string,
+): Promise<PhotoMetadata> => {
+  const reader = await openReader(fileStore, uri);
+  const container = await readContainer(reader);
+  const {tags, isComplete} = await readTags(reader, container.blocks);
+  return {
+    imageInfo: buildImageInfo(container.header, tags, reader.fileSize),
+    exif: {
+      ...getCaptureFields(tags),
+      ...getPositionFields(tags),
+      disclosures: findDisclosures(tags, {
+        hasEmbeddedVideo: container.hasEmbeddedVideo,
+        hasUnreadableData: container.hasUnreadableData || !isComplete,
+      }),
+      allTags: buildAllTags(tags),
+    },
+  };
+};
