@@ -1,3 +1,4 @@
+import type {CaptureFields} from '../metadata/captureFields';
 import {getDisplaySize} from '../metadata/orientation';
 import type {ExifData, ImageInfo} from '../metadata/types';
 import {BOOLEAN_LABELS, ORIENTATION_LABELS, PROPERTY_LABELS} from './strings';
@@ -20,18 +21,6 @@ export interface Property {
   /** Null if the photo has no such value. */
   value: string | null;
 }
-
-type CaptureFields = Pick<
-  ExifData,
-  | 'make'
-  | 'model'
-  | 'lens'
-  | 'fNumber'
-  | 'exposureTime'
-  | 'focalLength'
-  | 'iso'
-  | 'takenAt'
->;
 
 type PositionFields = Pick<ExifData, 'latitude' | 'longitude' | 'altitude'>;
 

@@ -9,7 +9,7 @@ import type {
   RawDetections,
 } from './types';
 
-const MIN_CONFIDENCE = 0.1;
+export const MIN_CONFIDENCE = 0.1;
 const MAX_DETECTION_COUNT = 20;
 const MIN_DUPLICATE_OVERLAP = 0.6;
 

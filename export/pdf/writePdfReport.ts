@@ -1,0 +1,48 @@
+import type {Analysis} from '../../analysis/types';
+import type {Services} from '../../services/Services';
+import type {ExportedReport} from '../exportedReport';
+import {buildPdfReport} from './buildPdfReport';
+
+type PdfServices = Pick<Services, 'analyzer' | 'fileStore' | 'fontLoader'>;
+
+/** Pixels: about 200 dpi at the printed size. */
+const PHOTO_LONG_SIDE = 1200;
+
+// pdf-lib embeds a JPEG unchanged, but would decode a PNG in JavaScript.
+const createPhotoJpeg = async (
+  {analyzer, fileStore}: PdfServices,
+  sourceUri: string,
+  temporaryUri: string,
+): Promise<Uint8Array> => {
+  try {
+    await analyzer.downscale(sourceUri, PHOTO_LONG_SIDE, {
+      uri: temporaryUri,
+      format: 'jpeg',
+    });
+    const end = await fileStore.getFileSize(temporaryUri);
+    const bytes = await fileStore.readBytes(temporaryUri, {start: 0, end});
+    // pdf-lib reads a JPEG from the start of its buffer, whatever the byteOffset.
+    return new Uint8Array(bytes);
+  } finally {
+    await fileStore.removePath(temporaryUri);
+  }
+};
+
+export const writePdfReport = async (
+  services: PdfServices,
+  analysis: Analysis,
+  report: ExportedReport,
+  outputUri: string,
+): Promise<void> => {
+  const photoJpeg = await createPhotoJpeg(
+    services,
+    analysis.analysisCopyUri,
+    `${outputUri}.jpg`,
+  );
+  const bytes = await buildPdfReport(services.fontLoader, {
+    analysis,
+    report,
+    photoJpeg,
+  });
+  await services.fileStore.writeBytes(outputUri, bytes);
+};
