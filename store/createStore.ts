@@ -33,7 +33,8 @@ export const createStore = (services: Services): AppStore => {
       imports: importsSlice.reducer,
       reports: reportsSlice.reducer,
       settings: createPersistedSettingsReducer(services.keyValueStore, {
-        canWrite: () => selectHasReadSettings(store.getState()),
+        canWrite: () =>
+          rehydration.then(() => selectHasReadSettings(store.getState())),
         onWriteEnd: hasSucceeded =>
           store.dispatch(setWriteSucceeded(hasSucceeded)),
       }),

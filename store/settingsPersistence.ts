@@ -11,7 +11,8 @@ import {settingsSlice, type SettingsState} from './settings';
 import {type Settings, settingsSchema} from './settingsSchema';
 
 interface WriteGuard {
-  canWrite(): boolean;
+  /** Asynchronous, because a flush starts its write inside a reducer. */
+  canWrite(): Promise<boolean>;
   onWriteEnd(hasSucceeded: boolean): void;
 }
 
@@ -35,7 +36,7 @@ const createGuardedStorage = (
   getItem: key => keyValueStore.getItem(key),
   removeItem: key => keyValueStore.removeItem(key),
   setItem: async (key, value) => {
-    if (canWrite()) {
+    if (await canWrite()) {
       await keyValueStore.setItem(key, value).then(
         () => onWriteEnd(true),
         () => onWriteEnd(false),
