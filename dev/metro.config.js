@@ -8,7 +8,11 @@ const outputDirectory = path.join(projectDirectory, 'out', path.sep);
 module.exports = mergeConfig(getDefaultConfig(projectDirectory), {
   watchFolders: [projectDirectory],
   resolver: {
-    blockList: [new RegExp(`^${escapeRegExp(outputDirectory)}`)],
+    blockList: [
+      new RegExp(`^${escapeRegExp(outputDirectory)}`),
+      // ui-lib loads these native-only packages if it can resolve them.
+      /node_modules.react-native-(haptic-feedback|linear-gradient)/,
+    ],
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],

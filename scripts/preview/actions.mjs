@@ -1,0 +1,31 @@
+import {readFileSync} from 'node:fs';
+
+/** Matches only while that screen is the visible one. name is a ScreenName. */
+export const getScreen = (page, name) =>
+  page.getByRole('main', {name, exact: true});
+
+export const pressButton = (page, name) =>
+  page.getByRole('button', {name, exact: true}).click();
+
+/** Replaces top-level keys of the configuration in dev/stand-ins/config.ts. */
+export const configureStandIns = (page, changes) =>
+  page.evaluate(config => window.configureStandIns(config), changes);
+
+/** Returns a JPEG file as a value for the stand-ins' cameraImageUrl. */
+export const readDataUrl = jpegPath =>
+  `data:image/jpeg;base64,${readFileSync(jpegPath, 'base64')}`;
+
+/** photo is a path, or {name, mimeType, buffer}. */
+export const pickPhoto = async (page, photo) => {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Photo library'),
+  ]);
+  await fileChooser.setFiles(photo);
+};
+
+/** Picks photo on Home and waits for its Report. */
+export const importPhoto = async (page, photo) => {
+  await pickPhoto(page, photo);
+  await getScreen(page, 'Report').waitFor();
+};
