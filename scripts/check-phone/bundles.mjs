@@ -1,5 +1,5 @@
-import {mkdirSync, readFileSync} from 'node:fs';
-import {resolve, sep} from 'node:path';
+import {existsSync, mkdirSync, readFileSync, realpathSync} from 'node:fs';
+import {sep} from 'node:path';
 import {
   assertNoProblems,
   OUTPUT_DIRECTORY,
@@ -11,10 +11,13 @@ const HERMESC_HOSTS = {darwin: 'osx', linux: 'linux64', win32: 'win64'};
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_HOSTS[process.platform]}-bin/hermesc`;
 const FORBIDDEN_DIRECTORIES = ['dev', 'test', 'node_modules/react-native-web'];
 
+// Metro records real paths, which differ if node_modules is a symbolic link.
+const forbiddenPrefixes = FORBIDDEN_DIRECTORIES.filter(existsSync).map(
+  directory => realpathSync(directory) + sep,
+);
+
 const isForbidden = sourcePath =>
-  FORBIDDEN_DIRECTORIES.some(directory =>
-    sourcePath.startsWith(resolve(directory) + sep),
-  );
+  forbiddenPrefixes.some(prefix => sourcePath.startsWith(prefix));
 
 const checkBundle = platform => {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
