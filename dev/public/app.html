@@ -9,6 +9,7 @@
     <style>
       * {
         scrollbar-width: none;
+        text-rendering: geometricPrecision;
       }
       body {
         margin: 0;

@@ -34,6 +34,11 @@ const startFileWorker = async () => {
 const loadCanvasKit = async () => {
   await loadScript('/node_modules/canvaskit-wasm/bin/full/canvaskit.js');
   window.CanvasKit = await window.CanvasKitInit();
+  // Skia tags its sRGB canvases as Display P3, which would oversaturate them.
+  delete WebGL2RenderingContext.prototype.drawingBufferColorSpace;
+  // This turns off React's performance tracks. They list each changed prop's
+  // contents, and a Skia object leads to every byte of CanvasKit's heap.
+  console.timeStamp = undefined;
 };
 
 /** Runs an entry point after the globals that its modules read at import. */
