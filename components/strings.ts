@@ -2,8 +2,10 @@
 export const commonStrings = {
   cancel: 'Cancel',
   close: 'Close',
+  copyHint: 'Copies the value',
   delete: 'Delete',
   dismiss: 'Dismiss',
+  notAvailable: 'Not available',
   notNow: 'Not now',
   ok: 'OK',
   openSettings: 'Open Settings',

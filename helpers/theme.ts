@@ -43,6 +43,17 @@ export const FIXED_COLORS = {
 
 export const CHANNEL_COLORS = {r: '#FF5A52', g: '#3FCF6E', b: '#4D9BFF'};
 
+export const OVERLAY_COLORS = {
+  object: DARK_COLORS.accent,
+  text: '#1E8FFF',
+  focus: DARK_COLORS.success,
+};
+
+export const CLIPPING_COLORS = {
+  highlight: {r: 255, g: 45, b: 85},
+  shadow: {r: 30, g: 110, b: 255},
+};
+
 export const GRADE_COLOR_ROLES: Record<Grade, ColorRole> = {
   good: 'success',
   fair: 'warning',
@@ -57,6 +68,7 @@ export const TYPOGRAPHY = {
   button: {fontSize: 16, lineHeight: 21, fontWeight: '600'},
   body: {fontSize: 15, lineHeight: 21},
   bodyStrong: {fontSize: 15, lineHeight: 21, fontWeight: '600'},
+  subhead: {fontSize: 14, lineHeight: 19, fontWeight: '600'},
   caption: {fontSize: 13, lineHeight: 18},
   captionStrong: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
   label: {fontSize: 12, lineHeight: 16},

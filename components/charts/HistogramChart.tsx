@@ -68,7 +68,7 @@ export const HistogramChart = memo(
         aria-label={describeHistogram(histogram)}
         style={{height}}
         onLayout={handleLayout}>
-        <Canvas style={StyleSheet.absoluteFill}>
+        <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
           {GRID_LINE_FRACTIONS.map(fraction => (
             <Rect
               key={fraction}

@@ -10,7 +10,7 @@ interface SegmentedPickerProps<Value extends string> {
   /** The label of each value, in display order. */
   options: Record<Value, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Used instead of ui-lib's SegmentedControl, which reports no state to screen readers. */

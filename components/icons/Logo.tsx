@@ -13,7 +13,7 @@ const BARS_PATH = 'M30 88V74 M45 88V52 M60 88V33 M75 88V58 M90 88V70';
 export const Logo = ({size}: LogoProps) => {
   const colors = useThemeColors();
   return (
-    <Canvas style={{width: size, height: size}}>
+    <Canvas colorSpace="srgb" style={{width: size, height: size}}>
       <Group
         transform={[{scale: size / VIEW_BOX_SIZE}]}
         style="stroke"

@@ -2,8 +2,10 @@ import {
   Canvas,
   ColorMatrix as ColorMatrixFilter,
   FilterMode,
-  Image,
+  fitRects,
+  ImageShader,
   MipmapMode,
+  Rect,
   type SkImage,
 } from '@shopify/react-native-skia';
 import {StyleSheet, View} from 'react-native';
@@ -27,18 +29,26 @@ export const FilteredPhoto = ({
   fit,
 }: FilteredPhotoProps) => {
   const [size, handleLayout] = useLayoutSize();
+  const imageRect = {x: 0, y: 0, width: image.width(), height: image.height()};
+  const frame = fitRects(fit, imageRect, {x: 0, y: 0, ...size}).dst;
+
   return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
       <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-        <Image
-          image={image}
-          fit={fit}
-          sampling={SAMPLING}
-          x={0}
-          y={0}
-          {...size}>
+        {/* Skia's native Image element ignores mipmaps, so a large photo would alias. */}
+        <Rect rect={frame}>
+          {frame.width > 0 && (
+            <ImageShader
+              image={image}
+              fit={fit}
+              rect={frame}
+              tx="clamp"
+              ty="clamp"
+              sampling={SAMPLING}
+            />
+          )}
           <ColorMatrixFilter matrix={colorMatrix} />
-        </Image>
+        </Rect>
       </Canvas>
     </View>
   );

@@ -14,14 +14,16 @@ import {
 
 const {black, white} = FIXED_COLORS;
 
-export const DEFAULT_OPTIONS: Options = {
+/** background is the theme's, and shows until a screen has drawn itself. */
+export const buildDefaultOptions = (background: string): Options => ({
   layout: {
     orientation: ['portrait'],
     backgroundColor: black,
-    componentBackgroundColor: black,
+    componentBackgroundColor: background,
   },
   modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
   statusBar: {style: 'light', backgroundColor: black},
+  navigationBar: {backgroundColor: background},
   topBar: {
     background: {color: black},
     noBorder: true,
@@ -32,14 +34,20 @@ export const DEFAULT_OPTIONS: Options = {
       fontSize: TYPOGRAPHY.headline.fontSize,
       fontWeight: TYPOGRAPHY.headline.fontWeight,
     },
-    backButton: {color: white, showTitle: false, testID: 'topBar.back'},
+    backButton: {
+      color: white,
+      showTitle: false,
+      hideSharedBackground: true,
+      testID: 'topBar.back',
+    },
   },
-};
+});
 
 const buildButton = ({id, label, icon}: TopBarAction): OptionsTopBarButton => ({
   id,
   icon,
   color: white,
+  hideSharedBackground: true,
   accessibilityLabel: label,
   testID: `topBar.${id}`,
 });
@@ -48,7 +56,12 @@ const buildOptions = ({topBar, interceptsBack}: ScreenDefinition): Options => {
   if (!topBar) {
     return {
       topBar: {visible: false},
-      statusBar: {drawBehind: true, backgroundColor: FIXED_COLORS.transparent},
+      navigationBar: {backgroundColor: black},
+      statusBar: {
+        drawBehind: true,
+        translucent: true,
+        backgroundColor: FIXED_COLORS.transparent,
+      },
     };
   }
   const {title, leftAction, rightAction} = topBar;

@@ -1,20 +1,22 @@
 import {useMemo} from 'react';
 import {Navigation, type NavigationProps} from 'react-native-navigation';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {DARK_COLORS} from '../../helpers/theme';
 import type {AnalysisScreenProps, ScreenName} from '../../services/Navigator';
 import type {Services} from '../../services/Services';
 import type {AppStore} from '../../store/createStore';
 import {ScreenProviders} from '../../views/ScreenProviders';
 import {SCREENS} from '../../views/screens';
 import {createNavigatorFactory} from './createNavigatorFactory';
-import {buildStackLayout, DEFAULT_OPTIONS} from './layouts';
+import {buildDefaultOptions, buildStackLayout} from './layouts';
+import {NativeTheme} from './NativeTheme';
 
 /** Registers every screen, and shows Home whenever the system launches the app. */
 export const registerScreens = (services: Services, store: AppStore): void => {
   const createNavigator = createNavigatorFactory();
 
   for (const name of Object.keys(SCREENS) as ScreenName[]) {
-    const Screen = SCREENS[name].component;
+    const {component: Screen, topBar} = SCREENS[name];
     const ProvidedScreen = ({
       componentId,
       ...screenProps
@@ -30,6 +32,7 @@ export const registerScreens = (services: Services, store: AppStore): void => {
             store={store}
             navigator={navigator}>
             <Screen {...screenProps} />
+            {topBar && <NativeTheme componentId={componentId} />}
           </ScreenProviders>
         </SafeAreaProvider>
       );
@@ -39,7 +42,7 @@ export const registerScreens = (services: Services, store: AppStore): void => {
 
   // Android repeats this event when it recreates the activity in a live process.
   Navigation.events().registerAppLaunchedListener(() => {
-    Navigation.setDefaultOptions(DEFAULT_OPTIONS);
+    Navigation.setDefaultOptions(buildDefaultOptions(DARK_COLORS.background));
     Navigation.setRoot({root: buildStackLayout({name: 'Home'})});
   });
 };
