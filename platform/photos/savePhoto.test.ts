@@ -46,7 +46,13 @@ it.each(['E_PHOTO_LIBRARY_AUTH_DENIED', 'E_PHOTO_LIBRARY_AUTH_RESTRICTED'])(
 );
 
 it.each([
-  [28, [['android.permission.WRITE_EXTERNAL_STORAGE']]],
+  [
+    28,
+    [
+      ['android.permission.WRITE_EXTERNAL_STORAGE'],
+      ['android.permission.READ_EXTERNAL_STORAGE'],
+    ],
+  ],
   [29, []],
 ])(
   'on Android API %i requests the permissions %j',

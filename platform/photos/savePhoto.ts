@@ -12,14 +12,21 @@ const IOS_REFUSAL_CODES = [
   'E_PHOTO_LIBRARY_AUTH_DENIED',
   'E_PHOTO_LIBRARY_AUTH_RESTRICTED',
 ];
+// saveAsset reads the new photo's MediaStore row. Both are granted by one prompt.
+const LEGACY_STORAGE_PERMISSIONS = [
+  PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE,
+  PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE,
+];
 
 const requestLegacyStorageAccess = async () => {
-  const status = await request(PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE);
-  if (status !== 'granted') {
-    throw new AppError(
-      'photosDenied',
-      `WRITE_EXTERNAL_STORAGE must be granted, got ${status}`,
-    );
+  for (const permission of LEGACY_STORAGE_PERMISSIONS) {
+    const status = await request(permission);
+    if (status !== 'granted') {
+      throw new AppError(
+        'photosDenied',
+        `${permission} must be granted, got ${status}`,
+      );
+    }
   }
 };
 
