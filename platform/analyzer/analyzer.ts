@@ -1,11 +1,11 @@
 import {NativeImageAnalyzer} from '@stillscope/image-analyzer';
+import {MIN_CONFIDENCE} from '../../analysis/objects/buildDetections';
 import {readPhotoMetadata} from '../../imaging/readPhotoMetadata';
 import type {Analyzer} from '../../services/Analyzer';
 import type {FileStore} from '../../services/FileStore';
 import {throwAnalyzerError} from './analyzerError';
 import {convertPoint, convertRect} from './coordinates';
 
-const MIN_CONFIDENCE = 0.1;
 const JPEG_QUALITY = 98;
 
 const detectObjects: Analyzer['detectObjects'] = async uri => {
