@@ -1,17 +1,14 @@
 import {
   Canvas,
   ColorMatrix as ColorMatrixFilter,
-  FilterMode,
   fitRects,
-  ImageShader,
-  MipmapMode,
-  Rect,
   type SkImage,
 } from '@shopify/react-native-skia';
 import {StyleSheet, View} from 'react-native';
 import type {DerivedValue} from 'react-native-reanimated';
 import type {ColorMatrix} from '../../filters/types';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
+import {ImageRect} from './ImageRect';
 
 interface FilteredPhotoProps {
   image: SkImage;
@@ -19,8 +16,6 @@ interface FilteredPhotoProps {
   colorMatrix: ColorMatrix | DerivedValue<ColorMatrix>;
   fit: 'contain' | 'cover';
 }
-
-const SAMPLING = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
 
 /** Fills its parent. */
 export const FilteredPhoto = ({
@@ -35,20 +30,11 @@ export const FilteredPhoto = ({
   return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
       <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-        {/* Skia's native Image element ignores mipmaps, so a large photo would alias. */}
-        <Rect rect={frame}>
-          {frame.width > 0 && (
-            <ImageShader
-              image={image}
-              fit={fit}
-              rect={frame}
-              tx="clamp"
-              ty="clamp"
-              sampling={SAMPLING}
-            />
-          )}
-          <ColorMatrixFilter matrix={colorMatrix} />
-        </Rect>
+        {frame.width > 0 && (
+          <ImageRect image={image} rect={frame} fit={fit}>
+            <ColorMatrixFilter matrix={colorMatrix} />
+          </ImageRect>
+        )}
       </Canvas>
     </View>
   );

@@ -5,7 +5,7 @@ import type {
   ScreenName,
 } from '../../services/Navigator';
 import {SCREENS} from '../../views/screens';
-import {buildScreenLayout, buildStackLayout} from './layouts';
+import {buildScreenLayout, buildStackLayout, MAIN_STACK_ID} from './layouts';
 
 const HARDWARE_BACK_BUTTON_ID = 'RNN.hardwareBackButton';
 
@@ -40,7 +40,7 @@ export const createNavigatorFactory = (): CreateNavigator => {
       ),
     replaceScreen: route =>
       enqueueCommand(() =>
-        Navigation.setStackRoot(componentId, [
+        Navigation.setStackRoot(MAIN_STACK_ID, [
           buildScreenLayout({name: 'Home'}),
           buildScreenLayout(route),
         ]),

@@ -12,6 +12,8 @@ import {
   type TopBarAction,
 } from '../../views/screens';
 
+export const MAIN_STACK_ID = 'mainStack';
+
 const {black, white} = FIXED_COLORS;
 
 /** background is the theme's, and shows until a screen has drawn itself. */
@@ -82,6 +84,6 @@ export const buildScreenLayout = ({name, props}: Route): Layout => ({
 });
 
 /** A screen needs a stack around it to have a top bar. */
-export const buildStackLayout = (route: Route): Layout => ({
-  stack: {children: [buildScreenLayout(route)]},
+export const buildStackLayout = (route: Route, id?: string): Layout => ({
+  stack: {id, children: [buildScreenLayout(route)]},
 });

@@ -8,7 +8,7 @@ import type {AppStore} from '../../store/createStore';
 import {ScreenProviders} from '../../views/ScreenProviders';
 import {SCREENS} from '../../views/screens';
 import {createNavigatorFactory} from './createNavigatorFactory';
-import {buildDefaultOptions, buildStackLayout} from './layouts';
+import {buildDefaultOptions, buildStackLayout, MAIN_STACK_ID} from './layouts';
 import {NativeTheme} from './NativeTheme';
 
 /** Registers every screen, and shows Home whenever the system launches the app. */
@@ -43,6 +43,6 @@ export const registerScreens = (services: Services, store: AppStore): void => {
   // Android repeats this event when it recreates the activity in a live process.
   Navigation.events().registerAppLaunchedListener(() => {
     Navigation.setDefaultOptions(buildDefaultOptions(DARK_COLORS.background));
-    Navigation.setRoot({root: buildStackLayout({name: 'Home'})});
+    Navigation.setRoot({root: buildStackLayout({name: 'Home'}, MAIN_STACK_ID)});
   });
 };

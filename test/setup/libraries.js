@@ -6,6 +6,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// react-native-navigation's mock calls remx's deprecated connect, which warns.
+jest.mock('remx', () => {
+  const remx = jest.requireActual('remx');
+  return {...remx, connect: () => remx.observer};
+});
+
 // Under Jest, Skia.Data.fromURI calls fetch, and Node's fetch rejects file URLs.
 const fetchFromNetwork = global.fetch;
 global.fetch = async (url, options) =>

@@ -1,15 +1,13 @@
 import {
   Canvas,
   ColorMatrix,
-  FilterMode,
   Group,
-  Image,
-  MipmapMode,
   type SkImage,
 } from '@shopify/react-native-skia';
 import {type PropsWithChildren, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {type SharedValue, useDerivedValue} from 'react-native-reanimated';
+import {ImageRect} from '../../../components/photo/ImageRect';
 import {useSkiaImage} from '../../../components/photo/useSkiaImage';
 import {getSelectionMatrix} from '../../../filters/filterMatrix';
 import type {FilterSelection} from '../../../filters/types';
@@ -28,9 +26,6 @@ interface PhotoCanvasProps extends PropsWithChildren {
   frame: Rectangle;
   zoom: SharedValue<Zoom>;
 }
-
-// Without mipmaps, a 2048 px image aliases at a phone's width.
-const SAMPLING = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
 
 /** Zooms inside Skia, because a scaled canvas blurs. children are not zoomed. */
 export const PhotoCanvas = ({
@@ -59,16 +54,11 @@ export const PhotoCanvas = ({
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
-        <Image image={image} rect={frame} fit="fill" sampling={SAMPLING}>
+        <ImageRect image={image} rect={frame} fit="fill">
           <ColorMatrix matrix={getSelectionMatrix(filter)} />
-        </Image>
+        </ImageRect>
         {clippingMask && (
-          <Image
-            image={clippingMask}
-            rect={frame}
-            fit="fill"
-            sampling={SAMPLING}
-          />
+          <ImageRect image={clippingMask} rect={frame} fit="fill" />
         )}
         <RegionOutlines regions={regions} frame={frame} zoom={zoom} />
       </Group>
