@@ -4,6 +4,9 @@ import {discardPath} from './removal';
 
 const CAPTURE_EXTENSION = '.jpg';
 
+export const getCaptureUri = (fileStore: FileStore, id: string) =>
+  `${getCapturesRootUri(fileStore)}/${id}${CAPTURE_EXTENSION}`;
+
 /**
  * Moves a camera photo out of the temporary directory, so that it survives a
  * process that ends during its import. Resolves to the photo's current URI.
@@ -13,13 +16,20 @@ export const retainCapture = async (
   id: string,
   temporaryUri: string,
 ) => {
-  const rootUri = getCapturesRootUri(fileStore);
-  const captureUri = `${rootUri}/${id}${CAPTURE_EXTENSION}`;
+  const captureUri = getCaptureUri(fileStore, id);
   try {
-    await fileStore.createDirectory(rootUri);
+    await fileStore.createDirectory(getCapturesRootUri(fileStore));
     await fileStore.moveFile(temporaryUri, captureUri);
     return captureUri;
   } catch {
+    const hasSource = await fileStore.getFileSize(temporaryUri).then(
+      () => true,
+      () => false,
+    );
+    // Without the source, the destination may be the only copy.
+    if (!hasSource) {
+      return captureUri;
+    }
     await discardPath(fileStore, captureUri);
     return temporaryUri;
   }

@@ -1,4 +1,9 @@
-import {discardRecordData, removeSummary} from '../../storage/removal';
+import {getCaptureUri} from '../../storage/captures';
+import {
+  discardPath,
+  discardRecordData,
+  removeSummary,
+} from '../../storage/removal';
 import {getUnfinishedSteps} from '../analysisChanges';
 import {selectAnalysis} from '../history';
 import {
@@ -12,10 +17,11 @@ import type {FallibleThunk} from '../types';
 export const deleteAnalysis =
   (id: string): FallibleThunk =>
   async (dispatch, getState, {abortTasks, runExclusive, services}) => {
+    const {fileStore, keyValueStore} = services;
     abortTasks(id);
     try {
       await runExclusive(async () => {
-        await removeSummary(services.keyValueStore, id);
+        await removeSummary(keyValueStore, id);
         dispatch(removeRecord(id));
       });
     } catch {
@@ -27,6 +33,7 @@ export const deleteAnalysis =
     }
     // A task can have started while the summary was being removed.
     abortTasks(id);
+    await discardPath(fileStore, getCaptureUri(fileStore, id));
     await discardRecordData(services, id);
     return null;
   };
