@@ -23,19 +23,17 @@ export const loadHistory =
       // A record that is already in memory is current there, and may be running.
       const state = getState();
       const isUnloaded = ({id}: {id: string}) => !selectAnalysis(state, id);
-      const loadedAnalyses = stored.analyses.filter(isUnloaded);
-      const analyses = selectAnalyses(state).concat(loadedAnalyses);
-      dispatch(
-        setHistory({
-          analyses: orderBy(analyses, 'createdAt', 'desc'),
-          unreadableRecords: stored.unreadableRecords.filter(isUnloaded),
-        }),
+      const analyses = orderBy(
+        [...selectAnalyses(state), ...stored.analyses.filter(isUnloaded)],
+        'createdAt',
+        'desc',
       );
-      dispatch(
-        resumeAnalyses(
-          loadedAnalyses.filter(({status}) => status === 'running'),
-        ),
+      const unreadableRecords = stored.unreadableRecords.filter(isUnloaded);
+      dispatch(setHistory({analyses, unreadableRecords}));
+      const runningAnalyses = analyses.filter(
+        ({status}) => status === 'running',
       );
+      dispatch(resumeAnalyses(runningAnalyses.filter(isUnloaded)));
       return null;
     });
   };
