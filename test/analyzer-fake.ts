@@ -32,10 +32,10 @@ const TEXT_LINES = [
 ];
 
 // A step's timeout timer would keep Jest alive while its call hangs.
-const hangingCallRejecters = [];
-afterAll(() => {
-  hangingCallRejecters.forEach(reject => reject(new Error('Test file ended')));
+const testFileEnd = new Promise((_resolve, reject) => {
+  afterAll(() => reject(new Error('The test file has ended')));
 });
+testFileEnd.catch(() => {});
 
 /**
  * An Analyzer with fixed detections and text, which a test can replace through
@@ -56,7 +56,7 @@ export const createAnalyzerFake = fileStore => {
       if (behaviors[callName] === 'hang') {
         await new Promise((resolve, reject) => {
           hangingCalls.push({callName, resolve});
-          hangingCallRejecters.push(reject);
+          testFileEnd.catch(reject);
         });
       }
       return getResult(...args);
