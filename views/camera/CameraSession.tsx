@@ -6,6 +6,8 @@ import type {
   CameraPosition,
   CameraStatus,
 } from '../../services/CameraViewfinder';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsPickerOpen} from '../../store/imports';
 import {CameraButton} from './CameraButton';
 import {CameraMessage} from './CameraMessage';
 import {CameraTopBar} from './CameraTopBar';
@@ -24,22 +26,16 @@ export const CameraSession = ({onRestart}: CameraSessionProps) => {
   const {CameraViewfinder} = useServices();
   const isScreenVisible = useIsScreenVisible();
   const isInForeground = useIsAppInForeground();
+  const isPickerOpen = useAppSelector(selectIsPickerOpen);
   const {importCapture, importFromLibrary} = usePhotoImport();
-  const {cameraRef, captureState, capturePhoto} = useCapture(importCapture);
+  const {cameraRef, isCapturing, errorCode, capturePhoto} =
+    useCapture(importCapture);
   const [status, setStatus] = useState<CameraStatus>({state: 'starting'});
   const [position, setPosition] = useState<CameraPosition>('back');
   const [isFlashOn, setIsFlashOn] = useState(false);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const isCapturing = captureState === 'capturing';
   const isBusy = isCapturing || isPickerOpen;
   const otherPosition = position === 'back' ? 'front' : 'back';
-
-  const openPicker = async () => {
-    setIsPickerOpen(true);
-    await importFromLibrary();
-    setIsPickerOpen(false);
-  };
 
   return (
     <>
@@ -63,15 +59,13 @@ export const CameraSession = ({onRestart}: CameraSessionProps) => {
             )}
           </CameraTopBar>
           <ShutterBar
-            errorMessage={
-              captureState === 'failed' ? strings.captureFailed : null
-            }
+            errorCode={errorCode}
             leftButton={
               <CameraButton
                 label={strings.library}
                 icon="picture"
                 isDisabled={isBusy}
-                onPress={openPicker}
+                onPress={importFromLibrary}
               />
             }
             rightButton={

@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xl,
+    pointerEvents: 'box-none',
   },
 });

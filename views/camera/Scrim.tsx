@@ -16,7 +16,11 @@ export const Scrim = ({darkEdge}: ScrimProps) => {
       colors={darkEdge === 'top' ? [scrim, transparent] : [transparent, scrim]}
       start={{x: 0, y: 0}}
       end={{x: 0, y: 1}}
-      style={StyleSheet.absoluteFill}
+      style={styles.scrim}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  scrim: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

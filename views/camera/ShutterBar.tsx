@@ -4,28 +4,37 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {ErrorText} from '../../components/ErrorText';
 import {SPACING} from '../../helpers/theme';
+import type {ErrorCode} from '../../services/AppError';
 import {Scrim} from './Scrim';
+import {strings} from './strings';
 
 interface ShutterBarProps extends PropsWithChildren {
   leftButton: ReactNode;
   rightButton: ReactNode;
-  errorMessage: string | null;
+  /** Why the last capture failed. */
+  errorCode: ErrorCode | null;
 }
 
 /** Keeps children centered above the home indicator, with or without side buttons. */
 export const ShutterBar = ({
   leftButton,
   rightButton,
-  errorMessage,
+  errorCode,
   children,
 }: ShutterBarProps) => {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
   return (
     <View style={[styles.bar, {paddingBottom}]}>
       <Scrim darkEdge="bottom" />
-      {errorMessage !== null && (
+      {errorCode && (
         <Card style={styles.error}>
-          <ErrorText message={errorMessage} />
+          <ErrorText
+            message={
+              errorCode === 'lowStorage'
+                ? strings.lowStorage
+                : strings.captureFailed
+            }
+          />
         </Card>
       )}
       <View style={styles.buttons}>
@@ -44,6 +53,7 @@ const styles = StyleSheet.create({
     width: '100%',
     paddingTop: 2 * SPACING.xl,
     gap: SPACING.xl,
+    pointerEvents: 'box-none',
   },
   error: {marginHorizontal: SPACING.lg},
   buttons: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xl},

@@ -8,8 +8,9 @@ export const strings = {
     back: 'Switch to the back camera',
   },
   starting: 'Starting the camera',
-  captureFailed:
-    "Couldn't take the photo. Check that your phone has free storage, and try again.",
+  captureFailed: "Couldn't take the photo. Try again.",
+  lowStorage:
+    "There isn't enough storage for a photo. Free up some space and try again.",
   denied: {
     title: 'Allow access to the camera',
     message:

@@ -1,13 +1,10 @@
-import {useStore} from 'react-redux';
 import type {PhotoSource} from '../../analysis/types';
 import {useNavigator} from '../../helpers/navigation';
+import {useAppStore} from '../../helpers/useAppStore';
 import type {PickedPhoto} from '../../services/PhotoLibrary';
-import type {AppStore} from '../../store/createStore';
 import {selectImportFailure} from '../../store/imports';
 import {importPhoto} from '../../store/thunks/importPhoto';
 import {pickPhoto} from '../../store/thunks/pickPhoto';
-
-const useAppStore = useStore.withTypes<AppStore>();
 
 export const usePhotoImport = () => {
   const {dispatch, getState} = useAppStore();

@@ -7,10 +7,9 @@ import type {ErrorCode} from '../../services/AppError';
 import {selectExportJob} from '../../store/exportJob';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {exportAnalysis} from '../../store/thunks/exportAnalysis';
+import type {ExportDestination} from '../../store/thunks/runExport';
 import {strings} from './strings';
 import {useForegroundToast} from './useForegroundToast';
-
-type Destination = 'share' | 'photos';
 
 export const useExportForm = (analysis: Analysis) => {
   const dispatch = useAppDispatch();
@@ -18,7 +17,7 @@ export const useExportForm = (analysis: Analysis) => {
   const job = useAppSelector(selectExportJob);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   // Refs, because both taps of a double tap can arrive before the next render.
-  const destinationRef = useRef<Destination>('share');
+  const destinationRef = useRef<ExportDestination>('share');
   const isSubmittingRef = useRef(false);
 
   const formik = useFormik<ExportOptions>({
@@ -37,7 +36,10 @@ export const useExportForm = (analysis: Analysis) => {
   });
 
   // A job outlives the screen, so it can be building before this form submits.
-  const buildingStage = job?.state === 'building' ? job.stage : null;
+  const buildingStage =
+    job?.analysisId === analysis.id && job.state === 'building'
+      ? job.stage
+      : null;
   const isExporting = formik.isSubmitting || buildingStage !== null;
 
   const changeOptions = (changes: Partial<ExportOptions>) => {
@@ -47,7 +49,7 @@ export const useExportForm = (analysis: Analysis) => {
     }
   };
 
-  const startExport = async (destination: Destination) => {
+  const startExport = async (destination: ExportDestination) => {
     if (isSubmittingRef.current) {
       return;
     }

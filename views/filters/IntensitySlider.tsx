@@ -6,7 +6,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import {AppText} from '../../components/AppText';
-import {MAX_INTENSITY} from '../../filters/filterMatrix';
+import {MAX_INTENSITY} from '../../filters/colorMatrix';
 import {
   FIXED_COLORS,
   MIN_HEIGHT,

@@ -1,8 +1,15 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
-import {IDENTITY_MATRIX, interpolateMatrix} from '../../filters/colorMatrix';
-import {getFilterMatrix, MAX_INTENSITY} from '../../filters/filterMatrix';
+import {
+  IDENTITY_MATRIX,
+  interpolateMatrix,
+  MAX_INTENSITY,
+} from '../../filters/colorMatrix';
+import {getFilterMatrix} from '../../filters/filterMatrix';
 import type {FilterId, FilterSelection} from '../../filters/types';
+
+const getFullMatrix = (filterId: FilterId | null) =>
+  filterId ? getFilterMatrix(filterId) : IDENTITY_MATRIX;
 
 /** The unsaved filter choice. Its intensity and matrix change without a render. */
 export const useFilterDraft = (initialSelection: FilterSelection | null) => {
@@ -10,23 +17,21 @@ export const useFilterDraft = (initialSelection: FilterSelection | null) => {
   const intensity = useSharedValue(
     initialSelection?.intensity ?? MAX_INTENSITY,
   );
-
-  const fullIntensityMatrix = useMemo(
-    () => (filterId ? getFilterMatrix(filterId) : IDENTITY_MATRIX),
-    [filterId],
-  );
+  // A shared value, so that a new filter and its intensity arrive in one frame.
+  const fullMatrix = useSharedValue(getFullMatrix(filterId));
   const colorMatrix = useDerivedValue(() =>
-    interpolateMatrix(fullIntensityMatrix, intensity.value),
+    interpolateMatrix(fullMatrix.value, intensity.value),
   );
 
   const selectFilter = useCallback(
     (nextFilterId: FilterId | null) => {
       if (nextFilterId !== filterId) {
         setFilterId(nextFilterId);
+        fullMatrix.value = getFullMatrix(nextFilterId);
         intensity.value = MAX_INTENSITY;
       }
     },
-    [filterId, intensity],
+    [filterId, fullMatrix, intensity],
   );
 
   const getSelection = (): FilterSelection | null =>

@@ -4,6 +4,7 @@ import {yieldToEventLoop} from '../../analysis/batching';
 import {FILTERS} from '../../filters/catalog';
 import {getFilterMatrix} from '../../filters/filterMatrix';
 import type {FilterId} from '../../filters/types';
+import {disposeAfter} from '../../imaging/skia/disposeAfter';
 import {createScaledImage} from '../../imaging/skia/renderImage';
 
 type ThumbnailUris = Partial<Record<FilterId, string>>;
@@ -12,17 +13,12 @@ const MAX_LONG_SIDE = 256;
 const JPEG_QUALITY = 90;
 
 const renderDataUri = (image: SkImage, filterId: FilterId): string => {
-  const filteredImage = createScaledImage(
-    image,
-    MAX_LONG_SIDE,
-    getFilterMatrix(filterId),
+  const base64 = disposeAfter(
+    createScaledImage(image, MAX_LONG_SIDE, getFilterMatrix(filterId)),
+    filteredImage =>
+      filteredImage.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY),
   );
-  try {
-    const base64 = filteredImage.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
-    return `data:image/jpeg;base64,${base64}`;
-  } finally {
-    filteredImage.dispose();
-  }
+  return `data:image/jpeg;base64,${base64}`;
 };
 
 /**

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {clamp, type SharedValue} from 'react-native-reanimated';
-import {MAX_INTENSITY} from '../../filters/filterMatrix';
+import {MAX_INTENSITY} from '../../filters/colorMatrix';
 
 export const THUMB_SIZE = 24;
 

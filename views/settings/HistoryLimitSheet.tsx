@@ -5,7 +5,7 @@ import {useServices} from '../../helpers/services';
 import {describePhotoLoss} from './describePhotoLoss';
 import {HistoryLimitField} from './HistoryLimitField';
 import {strings} from './strings';
-import {useHistoryLimitForm} from './useHistoryLimitForm';
+import {type PendingRemoval, useHistoryLimitForm} from './useHistoryLimitForm';
 
 interface HistoryLimitSheetProps {
   onClose(): void;
@@ -35,11 +35,14 @@ export const HistoryLimitSheet = ({onClose}: HistoryLimitSheetProps) => {
       },
     ],
   };
-  const confirmingContent: SheetContent = {
-    title: strings.limit.formatConfirmation(form.removedAnalyses.length),
+  const buildConfirmation = ({
+    limit,
+    analyses,
+  }: PendingRemoval): SheetContent => ({
+    title: strings.limit.formatConfirmation(analyses.length),
     message: [
-      strings.limit.describeConsequence(form.limit),
-      describePhotoLoss(form.removedAnalyses),
+      strings.limit.describeConsequence(limit),
+      describePhotoLoss(analyses),
     ].join(' '),
     // Back takes Save's position, so that a double tap on Save deletes nothing.
     buttons: [
@@ -52,16 +55,18 @@ export const HistoryLimitSheet = ({onClose}: HistoryLimitSheetProps) => {
       {
         label: strings.limit.back,
         isDisabled: form.isSubmitting,
-        onPress: form.cancelConfirmation,
+        onPress: form.cancelRemoval,
       },
     ],
-  };
+  });
 
   return (
     <Sheet
-      {...(form.isConfirming ? confirmingContent : editingContent)}
+      {...(form.pendingRemoval
+        ? buildConfirmation(form.pendingRemoval)
+        : editingContent)}
       onDismiss={onClose}>
-      {!form.isConfirming && (
+      {!form.pendingRemoval && (
         <HistoryLimitField
           text={form.text}
           isInvalid={form.isInvalid}

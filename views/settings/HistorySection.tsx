@@ -31,6 +31,14 @@ export const HistorySection = ({
       selectAnalyses(state).length + selectUnreadableRecords(state).length > 0,
   );
 
+  // Without the records, a lower limit couldn't say what it removes.
+  if (!isLoaded) {
+    return (
+      <RowGroup title={strings.historySection}>
+        <Row label={strings.historyNotLoaded} labelColor="textSecondary" />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup title={strings.historySection}>
       <LinkRow
@@ -40,7 +48,7 @@ export const HistorySection = ({
       />
       <Row label={strings.storageUsed}>
         <AppText color="textSecondary">
-          {isLoaded ? formatByteCount(storedByteCount) : strings.notAvailable}
+          {formatByteCount(storedByteCount)}
         </AppText>
       </Row>
       <Touchable

@@ -31,7 +31,8 @@ export const strings = {
   historySection: 'History',
   historyLimit: 'History limit',
   storageUsed: 'Storage used',
-  notAvailable: 'Not available',
+  historyNotLoaded:
+    "Your history hasn't loaded. Go back and load it to change these settings.",
   aboutSection: 'About',
   licenses: 'Open-source licenses',
   version: 'Version',

@@ -1,57 +1,58 @@
 import {useFormik} from 'formik';
 import {useState} from 'react';
 import {object} from 'yup';
+import type {Analysis} from '../../analysis/types';
+import {useAppStore} from '../../helpers/useAppStore';
 import {selectAnalysesBeyondLimit} from '../../store/history';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settings';
 import {historyLimitSchema} from '../../store/settingsSchema';
 import {changeHistoryLimit} from '../../store/thunks/changeHistoryLimit';
+
+export interface PendingRemoval {
+  limit: number;
+  analyses: Analysis[];
+}
 
 const validationSchema = object({limit: historyLimitSchema});
 
 /** A limit that removes analyses is saved only by a second, confirming submit. */
 export const useHistoryLimitForm = (onSaved: () => void) => {
-  const dispatch = useAppDispatch();
+  const {dispatch, getState} = useAppStore();
   const {historyLimit} = useAppSelector(selectSettings);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [pendingRemoval, setPendingRemoval] = useState<PendingRemoval | null>(
+    null,
+  );
   const [hasFailed, setHasFailed] = useState(false);
 
   const formik = useFormik({
     initialValues: {limit: String(historyLimit)},
     validationSchema,
-    onSubmit: async ({limit}) => {
-      if (removedAnalyses.length > 0 && !isConfirming) {
-        setIsConfirming(true);
+    onSubmit: async values => {
+      const limit = historyLimitSchema.cast(values.limit);
+      const analyses = selectAnalysesBeyondLimit(getState(), limit);
+      setHasFailed(false);
+      if (analyses.length > 0 && !pendingRemoval) {
+        setPendingRemoval({limit, analyses});
         return;
       }
-      const errorCode = await dispatch(
-        changeHistoryLimit(historyLimitSchema.cast(limit)),
-      );
-      setHasFailed(errorCode !== null);
-      if (!errorCode) {
+      const errorCode = await dispatch(changeHistoryLimit(limit));
+      if (errorCode) {
+        setHasFailed(true);
+      } else {
         onSaved();
       }
     },
   });
 
-  const text = formik.values.limit;
-  const limit: number = historyLimitSchema.isValidSync(text)
-    ? historyLimitSchema.cast(text)
-    : historyLimit;
-  const removedAnalyses = useAppSelector(state =>
-    selectAnalysesBeyondLimit(state, limit),
-  );
-
   return {
-    text,
-    limit,
-    removedAnalyses,
+    text: formik.values.limit,
     isInvalid: formik.submitCount > 0 && !formik.isValid,
     isSubmitting: formik.isSubmitting,
-    isConfirming,
+    pendingRemoval,
     hasFailed,
     changeText: formik.handleChange('limit'),
     submitForm: formik.submitForm,
-    cancelConfirmation: () => setIsConfirming(false),
+    cancelRemoval: () => setPendingRemoval(null),
   };
 };
