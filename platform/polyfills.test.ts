@@ -98,6 +98,7 @@ describe('export', () => {
       analysis: {
         id: 'a1b2c3',
         createdAt: '2024-07-16T12:00:00.000Z',
+        displaySize: {width: 64, height: 48},
         originalUri: uri,
         analysisCopyUri: uri,
         filterId: null,
