@@ -1,4 +1,4 @@
-import {getHeight, sortFromTop, type Paragraph} from './layout';
+import {getHeight, mergeBounds, sortFromTop, type Paragraph} from './layout';
 import {splitSequence} from './splitSequence';
 
 /** In row heights: how far the edges of two paragraphs of one column can differ. */
@@ -46,35 +46,46 @@ const isSameColumn = (upper: Paragraph, lower: Paragraph): boolean => {
   );
 };
 
-/** True if band continues the columns of section, which lies above it. */
-const continuesSection = (
-  section: Paragraph[],
+/** True if band continues the columns above it. */
+const continuesColumns = (
+  columns: Paragraph[],
   band: Paragraph[],
   nextBand: Paragraph[] = [],
 ): boolean => {
-  const columnCount = countColumns(section);
-  const mergedColumnCount = countColumns([...section, ...band]);
-  if (columnCount === 1) {
+  const mergedColumnCount = countColumns([...columns, ...band]);
+  if (columns.length <= 1) {
     // One column starts higher than the other, for example beside a picture.
-    const lastParagraph = section[section.length - 1];
     return (
       mergedColumnCount === countColumns(band) &&
-      band.some(paragraph => isSameColumn(lastParagraph, paragraph))
+      columns.some(column => band.some(lower => isSameColumn(column, lower)))
     );
   }
   const isHeading = isSingleRow(band) && countColumns(nextBand) > 1;
-  const isFooter = isSingleRow(band) && mergedColumnCount > columnCount;
+  const isFooter = isSingleRow(band) && mergedColumnCount > columns.length;
   return mergedColumnCount > 1 && !isHeading && !isFooter;
 };
+
+/** Returns each column as its last paragraph, enlarged to the column's bounds. */
+const summarizeColumns = (paragraphs: Paragraph[]): Paragraph[] =>
+  splitColumns(paragraphs).map(column => ({
+    ...mergeBounds(column),
+    rows: sortFromTop(column)[column.length - 1].rows,
+  }));
 
 // A gap that happens to cross every column, as between paragraphs, does not end a section.
 const splitSections = (paragraphs: Paragraph[]): Paragraph[][] => {
   const bands = splitBands(paragraphs);
-  return splitSequence(
-    bands,
-    (sectionBands, band, index) =>
-      !continuesSection(sectionBands.flat(), band, bands[index + 1]),
-  ).map(sectionBands => sectionBands.flat());
+  const sections: Paragraph[][] = [];
+  let columns: Paragraph[] = [];
+  bands.forEach((band, index) => {
+    if (!continuesColumns(columns, band, bands[index + 1])) {
+      sections.push([]);
+      columns = [];
+    }
+    sections[sections.length - 1].push(...band);
+    columns = summarizeColumns([...columns, ...band]);
+  });
+  return sections;
 };
 
 /** A recursive XY cut: sections from the top, and their columns from the left. */

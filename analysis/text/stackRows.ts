@@ -1,3 +1,4 @@
+import {startsInLowerCase} from './characters';
 import {
   collectChains,
   getCenterY,
@@ -13,13 +14,19 @@ const MIN_HEADING_WIDTH_RATIO = 1.25;
 const MAX_HEIGHT_RATIO = 2.2;
 
 // Height alone is not enough, because it depends on ascenders and descenders.
-const hasLargerType = (row: Row, other: Row): boolean => {
-  const heightRatio = getHeight(row) / getHeight(other);
-  const widthRatio = row.characterWidth / other.characterWidth;
+const hasLargerType = (row: Row, other: Row): boolean =>
+  getHeight(row) > MIN_HEADING_HEIGHT_RATIO * getHeight(other) &&
+  row.characterWidth > MIN_HEADING_WIDTH_RATIO * other.characterWidth;
+
+const hasSameTypeSize = (row: Row, nextRow: Row): boolean => {
+  const heights = [getHeight(row), getHeight(nextRow)];
+  if (Math.max(...heights) > MAX_HEIGHT_RATIO * Math.min(...heights)) {
+    return false;
+  }
+  // The few words that end a sentence are too short to measure.
   return (
-    heightRatio > MAX_HEIGHT_RATIO ||
-    (heightRatio > MIN_HEADING_HEIGHT_RATIO &&
-      widthRatio > MIN_HEADING_WIDTH_RATIO)
+    startsInLowerCase(nextRow.text) ||
+    !(hasLargerType(row, nextRow) || hasLargerType(nextRow, row))
   );
 };
 
@@ -62,8 +69,7 @@ export const stackRows = (rows: Row[]): Row[][] => {
     if (
       rowsBelow.length === 1 &&
       predecessorCounts.get(nextRow) === 1 &&
-      !hasLargerType(row, nextRow) &&
-      !hasLargerType(nextRow, row)
+      hasSameTypeSize(row, nextRow)
     ) {
       successors.set(row, nextRow);
     }
