@@ -3,6 +3,7 @@ import {
   endText,
   LineCapStyle,
   moveText,
+  PDFContentStream,
   PDFName,
   setFillingColor,
   setFontAndSize,
@@ -29,14 +30,27 @@ const flipFrame = (frame: Frame): Frame => ({
   y: PAGE.height - frame.y - frame.height,
 });
 
-/** Draws on one page. Unlike in PDF, y runs down from the top. */
+// Compressing a full page of text, as pdf-lib does by default, would stall Hermes.
+const addUncompressedStream = (page: PDFPage): PDFContentStream => {
+  const {context} = page.doc;
+  const stream = PDFContentStream.of(context.obj({}), [], false);
+  page.node.addContentStream(context.register(stream));
+  return stream;
+};
+
+/**
+ * Draws on one page. Unlike in PDF, y runs down from the top. Images and paths
+ * lie above rectangles and text.
+ */
 export class PageCanvas {
   hasReplacedCharacters = false;
+  private readonly stream: PDFContentStream;
 
   constructor(
     private readonly page: PDFPage,
     private readonly typefaces: Typefaces,
   ) {
+    this.stream = addUncompressedStream(page);
     for (const [weight, {font}] of Object.entries(typefaces)) {
       page.node.setFontDictionary(PDFName.of(weight), font.ref);
     }
@@ -52,7 +66,7 @@ export class PageCanvas {
     const encoded = this.typefaces[weight].encodeText(text, size);
     const x = frame.x + (frame.width - encoded.width) * ALIGNMENTS[alignment];
     const baselineY = frame.y + (lineHeight + size * CAP_HEIGHT) / 2;
-    this.page.pushOperators(
+    this.stream.push(
       beginText(),
       setFillingColor(color),
       setFontAndSize(weight, size),
@@ -75,7 +89,7 @@ export class PageCanvas {
   }
 
   drawRectangle(frame: Frame, color: Color, radius = 0): void {
-    this.page.pushOperators(
+    this.stream.push(
       setFillingColor(color),
       ...createRectangleOperators(flipFrame(frame), radius),
     );

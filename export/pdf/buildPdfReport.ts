@@ -36,8 +36,6 @@ export const buildPdfReport = async (
   fontLoader: FontLoader,
   {analysis, report, photoJpeg}: PdfContents,
 ): Promise<Uint8Array> => {
-  // Metro loads pdf-lib at its first use, which takes a whole time slice.
-  await yieldToEventLoop();
   const document = await createDocument();
   const typefaces = {
     regular: await embedTypeface(document, fontLoader, 'regular'),
@@ -64,6 +62,6 @@ export const buildPdfReport = async (
     await font.embed();
   }
   await yieldToEventLoop();
-  // A page is two objects, so each batch compresses one page.
+  // A page is two objects, so each batch serializes one page.
   return document.save({objectsPerTick: 2, useObjectStreams: false});
 };

@@ -11,7 +11,7 @@ import type {Frame} from './frame';
 /** Relative to the radius: the distance from a corner to the Bézier control points of its arc. */
 const CONTROL_POINT_INSET = 0.4477;
 
-// pdf-lib writes every digit of a number, and compressing them is most of the cost of a page.
+// pdf-lib would write all 17 digits of a number.
 export const roundLength = (length: number): number =>
   Math.round(length * 100) / 100;
 

@@ -2,20 +2,19 @@ import type {Analysis} from '../../analysis/types';
 import type {Services} from '../../services/Services';
 import type {ExportedReport} from '../exportedReport';
 import {buildPdfReport} from './buildPdfReport';
+import {computePhotoLongSide} from './sections/photo';
 
 type PdfServices = Pick<Services, 'analyzer' | 'fileStore' | 'fontLoader'>;
-
-/** Pixels: about 200 dpi at the printed size. */
-const PHOTO_LONG_SIDE = 1200;
 
 // pdf-lib embeds a JPEG unchanged, but would decode a PNG in JavaScript.
 const createPhotoJpeg = async (
   {analyzer, fileStore}: PdfServices,
-  sourceUri: string,
+  {analysisCopyUri, displaySize}: Analysis,
   temporaryUri: string,
 ): Promise<Uint8Array> => {
+  const longSide = computePhotoLongSide(displaySize);
   try {
-    await analyzer.downscale(sourceUri, PHOTO_LONG_SIDE, {
+    await analyzer.downscale(analysisCopyUri, longSide, {
       uri: temporaryUri,
       format: 'jpeg',
     });
@@ -36,7 +35,7 @@ export const writePdfReport = async (
 ): Promise<void> => {
   const photoJpeg = await createPhotoJpeg(
     services,
-    analysis.analysisCopyUri,
+    analysis,
     `${outputUri}.jpg`,
   );
   const bytes = await buildPdfReport(services.fontLoader, {

@@ -12,7 +12,7 @@ const COLUMN_COUNT = 2;
 const ROW_HEIGHT = 26;
 const BAR = {offsetY: 16, height: 3};
 /** From the end of the label to the kind, on the same baseline. */
-const KIND_OFFSET = {x: 5, y: 2};
+const KIND_OFFSET = {x: 5, y: 1.5};
 
 const drawLabel = (
   canvas: PageCanvas,

@@ -25,7 +25,7 @@ export const drawRecognizedText = async (
   if (blocks.length === 0) {
     return drawEmptySection(flow, PDF_STRINGS.text, PDF_STRINGS.noText);
   }
-  await drawHeading(flow, PDF_STRINGS.text);
+  await drawHeading(flow, PDF_STRINGS.text, 2 * TEXT_STYLES.body.lineHeight);
   for (const block of blocks) {
     for (const paragraph of joinLines(block.text).split('\n')) {
       await drawParagraph(flow, paragraph);
