@@ -1,3 +1,4 @@
+import {waitForNextBatch} from '../batching';
 import {getPixelWords} from '../pixels/pixelWords';
 import type {PixelBuffer} from '../pixels/types';
 import {
@@ -33,10 +34,14 @@ const groupByMask = (words: Int32Array, cellMask: number) => {
  * thousands. The RGB grid is the coarsest that gives MIN_GROUP_COUNT groups, so
  * an image with fewer colors keeps each one exactly.
  */
-export const groupColors = (pixels: PixelBuffer): WeightedColor[] => {
+export const groupColors = async (
+  pixels: PixelBuffer,
+  signal: AbortSignal,
+): Promise<WeightedColor[]> => {
   const words = getPixelWords(pixels.data);
   let groups: WeightedColor[] = [];
   for (const cellMask of CELL_MASKS) {
+    await waitForNextBatch(signal);
     groups = groupByMask(words, cellMask);
     if (groups.length >= MIN_GROUP_COUNT) {
       break;

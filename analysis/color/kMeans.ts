@@ -1,3 +1,7 @@
+import sortedLastIndex from 'lodash/sortedLastIndex';
+import times from 'lodash/times';
+import {waitForNextBatch} from '../batching';
+import {mergeCenters} from './mergeCenters';
 import type {RandomGenerator} from './random';
 import {
   createColorSum,
@@ -10,49 +14,15 @@ interface Clustering {
   centers: WeightedColor[];
   /** The weighted sum of squared distances to the nearest center. */
   error: number;
+  /** The running total of error at each point. */
+  cumulativeErrors: Float64Array;
 }
 
 const MAX_ITERATIONS = 30;
 /** Iteration ends when the error falls by less than this fraction. */
-const MIN_IMPROVEMENT = 0.002;
-
-const pickWeightedIndex = (
-  weights: number[],
-  total: number,
-  getRandom: RandomGenerator,
-) => {
-  let remainder = getRandom() * total;
-  let index = 0;
-  while (remainder >= weights[index]) {
-    remainder -= weights[index];
-    index++;
-  }
-  return index;
-};
-
-/** k-means++: a point's probability grows with its distance from the centers. */
-const pickInitialCenters = (
-  points: WeightedColor[],
-  clusterCount: number,
-  getRandom: RandomGenerator,
-) => {
-  const pointCount = points.length;
-  const errors = new Array<number>(pointCount).fill(Infinity);
-  const centers = [points[Math.floor(getRandom() * pointCount)]];
-  while (centers.length < clusterCount) {
-    const {r, g, b} = centers[centers.length - 1];
-    let totalError = 0;
-    for (let index = 0; index < pointCount; index++) {
-      const point = points[index];
-      const distance =
-        (point.r - r) ** 2 + (point.g - g) ** 2 + (point.b - b) ** 2;
-      errors[index] = Math.min(errors[index], distance * point.weight);
-      totalError += errors[index];
-    }
-    centers.push(points[pickWeightedIndex(errors, totalError, getRandom)]);
-  }
-  return centers;
-};
+const MIN_IMPROVEMENT = 0.005;
+const ROUND_COUNT = 8;
+const EXTRA_CENTER_COUNT = 7;
 
 /** One iteration of Lloyd's algorithm. It drops a center that has no points. */
 const moveCenters = (
@@ -60,9 +30,12 @@ const moveCenters = (
   centers: WeightedColor[],
 ): Clustering => {
   const sums = centers.map(createColorSum);
+  const pointCount = points.length;
   const centerCount = centers.length;
+  const cumulativeErrors = new Float64Array(pointCount);
   let error = 0;
-  for (const {r, g, b, weight} of points) {
+  for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
+    const {r, g, b, weight} = points[pointIndex];
     let nearestIndex = 0;
     let nearestDistance = Infinity;
     for (let index = 0; index < centerCount; index++) {
@@ -82,22 +55,21 @@ const moveCenters = (
     sum.b += b * weight;
     sum.weight += weight;
     error += nearestDistance * weight;
+    cumulativeErrors[pointIndex] = error;
   }
-  return {centers: sums.filter(sum => sum.weight > 0).map(getMeanColor), error};
+  return {
+    centers: sums.filter(sum => sum.weight > 0).map(getMeanColor),
+    error,
+    cumulativeErrors,
+  };
 };
 
-/** Weighted k-means. points must be distinct; each center is a mean of points. */
-export const clusterColors = (
+const iterateUntilStable = (
   points: WeightedColor[],
-  maxClusterCount: number,
-  getRandom: RandomGenerator,
-): Clustering => {
-  const clusterCount = Math.min(maxClusterCount, points.length);
-  let clustering = {
-    centers: pickInitialCenters(points, clusterCount, getRandom),
-    error: Infinity,
-  };
-  for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
+  centers: WeightedColor[],
+) => {
+  let clustering = moveCenters(points, centers);
+  for (let iteration = 1; iteration < MAX_ITERATIONS; iteration++) {
     const previousError = clustering.error;
     clustering = moveCenters(points, clustering.centers);
     if (clustering.error >= previousError * (1 - MIN_IMPROVEMENT)) {
@@ -105,4 +77,54 @@ export const clusterColors = (
     }
   }
   return clustering;
+};
+
+/** As in k-means++, a point's chance to become a center follows its error. */
+const addCenters = (
+  points: WeightedColor[],
+  {centers, error, cumulativeErrors}: Clustering,
+  totalCount: number,
+  getRandom: RandomGenerator,
+) => {
+  const newCenters = times(
+    totalCount - centers.length,
+    () => points[sortedLastIndex(cumulativeErrors, getRandom() * error)],
+  );
+  // Two iterations settle the new centers well enough to merge them.
+  const moved = moveCenters(points, [...centers, ...newCenters]);
+  return moveCenters(points, moved.centers).centers;
+};
+
+/**
+ * Returns the centers of weighted k-means. Each round adds surplus centers and
+ * merges back to clusterCount, which leaves a local minimum more reliably than
+ * a restart and in fewer iterations. points must be distinct.
+ */
+export const clusterColors = async (
+  points: WeightedColor[],
+  clusterCount: number,
+  getRandom: RandomGenerator,
+  signal: AbortSignal,
+): Promise<WeightedColor[]> => {
+  if (points.length <= clusterCount) {
+    return points;
+  }
+  let best = iterateUntilStable(points, [points[0]]);
+  for (let round = 0; round < ROUND_COUNT; round++) {
+    await waitForNextBatch(signal);
+    const centers = addCenters(
+      points,
+      best,
+      clusterCount + EXTRA_CENTER_COUNT,
+      getRandom,
+    );
+    const clustering = iterateUntilStable(
+      points,
+      mergeCenters(centers, clusterCount),
+    );
+    if (clustering.error < best.error) {
+      best = clustering;
+    }
+  }
+  return best.centers;
 };

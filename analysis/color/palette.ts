@@ -10,7 +10,6 @@ import type {WeightedColor} from './weightedColor';
 
 export const PALETTE_LONG_SIDE = 128;
 export const MAX_SWATCH_COUNT = 6;
-const RESTART_COUNT = 6;
 const RANDOM_SEED = 20240716;
 
 const createSwatches = (
@@ -37,15 +36,12 @@ export const computePalette = async (
   await waitForNextBatch(signal);
   const getRandom = createRandomGenerator(RANDOM_SEED);
   const sample = samplePixels(pixels, PALETTE_LONG_SIDE, getRandom);
-  const points = groupColors(sample);
-
-  let best = clusterColors(points, MAX_SWATCH_COUNT, getRandom);
-  for (let restart = 0; restart < RESTART_COUNT; restart++) {
-    await waitForNextBatch(signal);
-    const clustering = clusterColors(points, MAX_SWATCH_COUNT, getRandom);
-    if (clustering.error < best.error) {
-      best = clustering;
-    }
-  }
-  return createSwatches(best.centers, sample.width * sample.height);
+  const points = await groupColors(sample, signal);
+  const centers = await clusterColors(
+    points,
+    MAX_SWATCH_COUNT,
+    getRandom,
+    signal,
+  );
+  return createSwatches(centers, sample.width * sample.height);
 };

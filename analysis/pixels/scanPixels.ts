@@ -20,17 +20,22 @@ const FIXED_POINT_WEIGHTS = LUMA_WEIGHTS.map(weight =>
   Math.ceil(weight * 2 ** FRACTION_BITS),
 );
 
-const createBins = () => new Array<number>(LEVEL_COUNT).fill(0);
+const createBuffers = ({width, height}: PixelBuffer) => ({
+  redBins: new Uint32Array(LEVEL_COUNT),
+  greenBins: new Uint32Array(LEVEL_COUNT),
+  blueBins: new Uint32Array(LEVEL_COUNT),
+  lumaBins: new Uint32Array(LEVEL_COUNT),
+  lumaValues: new Uint8Array(width * height),
+});
 
-const createScan = ({width, height}: PixelBuffer): PixelScan => ({
-  histogram: {
-    r: createBins(),
-    g: createBins(),
-    b: createBins(),
-    luma: createBins(),
-    isFiltered: false,
-  },
-  luma: {width, height, values: new Uint8Array(width * height)},
+type ScanBuffers = ReturnType<typeof createBuffers>;
+
+const buildHistogram = (buffers: ScanBuffers): Histogram => ({
+  r: Array.from(buffers.redBins),
+  g: Array.from(buffers.greenBins),
+  b: Array.from(buffers.blueBins),
+  luma: Array.from(buffers.lumaBins),
+  isFiltered: false,
 });
 
 // Element accesses and calls dominate on Hermes, so the loop reads each pixel
@@ -38,16 +43,9 @@ const createScan = ({width, height}: PixelBuffer): PixelScan => ({
 const scanRows = (
   {width, data}: PixelBuffer,
   rows: IndexRange,
-  scan: PixelScan,
+  {redBins, greenBins, blueBins, lumaBins, lumaValues}: ScanBuffers,
 ) => {
   const words = getPixelWords(data);
-  const {
-    r: redBins,
-    g: greenBins,
-    b: blueBins,
-    luma: lumaBins,
-  } = scan.histogram;
-  const lumaValues = scan.luma.values;
   const [redWeight, greenWeight, blueWeight] = FIXED_POINT_WEIGHTS;
   const endIndex = rows.end * width;
 
@@ -59,10 +57,10 @@ const scanRows = (
     const weightedSum =
       red * redWeight + green * greenWeight + blue * blueWeight;
     const luma = (weightedSum + FIXED_POINT_HALF) >> FRACTION_BITS;
-    redBins[red] += 1;
-    greenBins[green] += 1;
-    blueBins[blue] += 1;
-    lumaBins[luma] += 1;
+    redBins[red]++;
+    greenBins[green]++;
+    blueBins[blue]++;
+    lumaBins[luma]++;
     lumaValues[index] = luma;
   }
 };
@@ -71,14 +69,18 @@ export const scanPixels = async (
   pixels: PixelBuffer,
   signal: AbortSignal,
 ): Promise<PixelScan> => {
-  const scan = createScan(pixels);
-  await runRowBatches(pixels, signal, rows => scanRows(pixels, rows, scan));
-  return scan;
+  const buffers = createBuffers(pixels);
+  await runRowBatches(pixels, signal, rows => scanRows(pixels, rows, buffers));
+  const {width, height} = pixels;
+  return {
+    histogram: buildHistogram(buffers),
+    luma: {width, height, values: buffers.lumaValues},
+  };
 };
 
 /** Runs in one batch, so pixels must be as small as a thumbnail. */
 export const computeHistogram = (pixels: PixelBuffer): Histogram => {
-  const scan = createScan(pixels);
-  scanRows(pixels, {start: 0, end: pixels.height}, scan);
-  return scan.histogram;
+  const buffers = createBuffers(pixels);
+  scanRows(pixels, {start: 0, end: pixels.height}, buffers);
+  return buildHistogram(buffers);
 };

@@ -8,7 +8,7 @@ const MAX_HIGH_PASS = 510;
 const countHighPassValues = (
   {width, values}: LumaPlane,
   blockRows: IndexRange,
-  bins: number[],
+  bins: Uint32Array,
 ) => {
   for (let blockRow = blockRows.start; blockRow < blockRows.end; blockRow++) {
     const rowOffset = 2 * blockRow * width;
@@ -17,7 +17,7 @@ const countHighPassValues = (
       const bottom = top + width;
       const highPass =
         values[top] - values[top + 1] - values[bottom] + values[bottom + 1];
-      bins[highPass + MAX_HIGH_PASS] += 1;
+      bins[highPass + MAX_HIGH_PASS]++;
     }
   }
 };
@@ -27,11 +27,11 @@ const countHighPassValues = (
  * block. An odd last row or column is ignored.
  */
 export const computeNoise = async (luma: LumaPlane, signal: AbortSignal) => {
-  const bins = new Array<number>(2 * MAX_HIGH_PASS + 1).fill(0);
+  const bins = new Uint32Array(2 * MAX_HIGH_PASS + 1);
   await runRowBatches(
     {width: luma.width, height: Math.floor(luma.height / 2)},
     signal,
     blockRows => countHighPassValues(luma, blockRows, bins),
   );
-  return computeMedianAbsoluteDeviation(bins);
+  return computeMedianAbsoluteDeviation(Array.from(bins));
 };
