@@ -6,11 +6,11 @@ const DEFINITIONS: Record<FilterId, Omit<Filter, 'id'>> = {
     kind: 'color',
     params: {saturation: 1.5, contrast: 1.05},
   },
-  muted: {name: 'Muted', kind: 'color', params: {saturation: 0.55}},
+  muted: {name: 'Muted', kind: 'color', params: {saturation: 0.5}},
   warm: {
     name: 'Warm',
     kind: 'color',
-    params: {redGain: 1.1, greenGain: 1.01, blueGain: 0.86},
+    params: {redGain: 1.11, blueGain: 0.86},
   },
   cool: {
     name: 'Cool',
@@ -21,11 +21,11 @@ const DEFINITIONS: Record<FilterId, Omit<Filter, 'id'>> = {
     name: 'Golden',
     kind: 'color',
     params: {
-      saturation: 0.85,
-      redGain: 1.16,
-      greenGain: 1.06,
-      blueGain: 0.72,
-      redOffset: 0.06,
+      saturation: 0.8,
+      redGain: 1.18,
+      greenGain: 1.01,
+      blueGain: 0.74,
+      redOffset: 0.07,
       greenOffset: 0.03,
     },
   },
@@ -34,9 +34,10 @@ const DEFINITIONS: Record<FilterId, Omit<Filter, 'id'>> = {
     kind: 'color',
     params: {
       saturation: 0.85,
-      greenGain: 0.93,
+      greenGain: 0.95,
+      blueGain: 0.96,
       redOffset: 0.09,
-      blueOffset: 0.05,
+      blueOffset: 0.03,
     },
   },
   brighten: {
@@ -58,7 +59,7 @@ const DEFINITIONS: Record<FilterId, Omit<Filter, 'id'>> = {
   fade: {
     name: 'Fade',
     kind: 'tone',
-    params: {saturation: 0.6, gain: 0.76, offset: 0.2},
+    params: {saturation: 0.6, gain: 0.82, offset: 0.16},
   },
   vintage: {
     name: 'Vintage',
