@@ -53,7 +53,8 @@ export const readSummaries = async ({
         return;
       }
       const fileUris = getRecordFileUris(fileStore, id, result.data.format);
-      analyses.push({...result.data, ...fileUris, id});
+      // Immer skips a frozen object, so the store need not walk every summary.
+      analyses.push(Object.freeze({...result.data, ...fileUris, id}));
     });
   }
   // Listing these as damaged would invite the user to delete intact records.

@@ -1,7 +1,7 @@
 import conformsTo from 'lodash/conformsTo';
 
 // Records use predicates because yup is too slow for 1,000 summaries on Hermes.
-export type Validator = (value: unknown) => boolean;
+type Validator = (value: unknown) => boolean;
 
 export const isOneOf =
   <Value>(...values: Value[]): Validator =>
@@ -22,7 +22,7 @@ export const isArrayOf =
 export const hasShape =
   <Shape>(fields: Record<keyof Shape, Validator>) =>
   (value: unknown): value is Shape =>
-    conformsTo(value, fields);
+    conformsTo<unknown>(value, fields);
 
 export const isGrade = isOneOf('good', 'fair', 'poor');
 
