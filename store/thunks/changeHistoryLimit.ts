@@ -1,4 +1,8 @@
-import {selectAnalysesBeyondLimit, setEvictionRequested} from '../history';
+import {
+  selectAnalysesBeyondLimit,
+  selectHistoryStatus,
+  setEvictionRequested,
+} from '../history';
 import {selectSettings} from '../settings';
 import {historyLimitSchema} from '../settingsSchema';
 import type {FallibleThunk} from '../types';
@@ -21,6 +25,13 @@ export const changeHistoryLimit =
     );
     await waitForSettings();
     const previousLimit = selectSettings(getState()).historyLimit;
+    // Without the history, the caller could not confirm what a lower limit removes.
+    if (
+      historyLimit < previousLimit &&
+      selectHistoryStatus(getState()) !== 'ready'
+    ) {
+      return 'storageFailed';
+    }
     const errorCode = await dispatch(saveSettings({historyLimit}));
     if (errorCode) {
       await dispatch(saveSettings({historyLimit: previousLimit}));

@@ -156,6 +156,16 @@ describe('changeHistoryLimit', () => {
     expect(app.getAnalysisIds().at(-1)).toBe('record-3');
   });
 
+  it('refuses a lower limit while the history is not loaded', async () => {
+    const app = await launchSeededStore({recordCount: 12}, ({keyValueStore}) =>
+      rejectCalls(keyValueStore, 'getAllKeys'),
+    );
+
+    await app.dispatch(changeHistoryLimit(10));
+
+    expect(app.selectState(selectSettings).historyLimit).toBe(100);
+  });
+
   it('changes nothing if the limit cannot be saved', async () => {
     const app = await launchSeededStore({recordCount: 12});
     rejectCalls(app.services.keyValueStore, 'setItem');
