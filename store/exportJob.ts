@@ -3,7 +3,7 @@ import type {ExportOptions, ExportStage} from '../export/types';
 import type {ErrorCode} from '../services/AppError';
 import {removeRecord} from './recordActions';
 
-export interface ExportJob extends ExportOptions {
+interface ExportJob extends ExportOptions {
   analysisId: string;
   state: 'building' | 'done' | 'failed';
   stage: ExportStage;

@@ -18,7 +18,7 @@ interface FailedImport {
   captureUri?: string;
 }
 
-export interface ImportFailure {
+interface ImportFailure {
   errorCode: ErrorCode;
   canRetry: boolean;
 }

@@ -19,6 +19,21 @@ describe('during a step', () => {
     expect(app.listStoredData()).toEqual([]);
   });
 
+  it('does not show the analysis as complete if its last save is in progress', async () => {
+    const {app, id, finishText} = await launchWithHangingText();
+    jest
+      .spyOn(app.services.keyValueStore, 'setItem')
+      .mockImplementationOnce(async () => {
+        app.dispatch(cancelAnalysis(id));
+      });
+    const statuses = [];
+    app.subscribe(() => statuses.push(app.getAnalysis(id)?.status));
+
+    await finishText();
+
+    expect(statuses).not.toContain('complete');
+  });
+
   it('ignores a late result', async () => {
     const {app, id, finishText} = await launchWithHangingText();
     await app.dispatch(cancelAnalysis(id));

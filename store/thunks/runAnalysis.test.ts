@@ -1,4 +1,5 @@
 import {Skia} from '@shopify/react-native-skia';
+import {STEPS} from '../../analysis/types';
 import {changeAppState} from '../../test/app-state';
 import {
   launchStore,
@@ -6,16 +7,10 @@ import {
   rejectCalls,
 } from '../../test/launch-store';
 import {SEEDED_REPORT} from '../../test/seed-storage';
+import {createStepStatuses} from '../analysisChanges';
 import {selectReport} from '../reports';
 
-const ALL_DONE = {
-  info: 'done',
-  objects: 'done',
-  text: 'done',
-  color: 'done',
-  quality: 'done',
-  metadata: 'done',
-};
+const ALL_DONE = createStepStatuses(STEPS, 'done');
 
 afterEach(() => {
   changeAppState('active');

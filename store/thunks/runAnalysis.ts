@@ -18,7 +18,12 @@ const STEP_TIMEOUT_MS = 60_000;
 
 /** A result of null is a failed step. */
 const saveStepResult =
-  (id: string, step: Step, result: StepResult | null): AppThunk =>
+  (
+    id: string,
+    step: Step,
+    result: StepResult | null,
+    signal: AbortSignal,
+  ): AppThunk =>
   async dispatch => {
     const failureUpdate = createFailureUpdate(id, [step]);
     const update: RecordUpdate = result
@@ -28,7 +33,7 @@ const saveStepResult =
           reportFields: result.reportFields,
         }
       : failureUpdate;
-    const errorCode = await dispatch(saveRecordUpdate(update));
+    const errorCode = await dispatch(saveRecordUpdate(update, signal));
     if (errorCode) {
       dispatch(updateRecord(failureUpdate));
     }
@@ -62,7 +67,7 @@ export const runAnalysis =
         await dispatch(
           shouldRunAgain
             ? runAnalysis(id, [step])
-            : saveStepResult(id, step, result),
+            : saveStepResult(id, step, result, signal),
         );
       };
       await Promise.all(steps.map(runStep));

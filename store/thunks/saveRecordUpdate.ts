@@ -6,9 +6,12 @@ import {selectAnalysis} from '../history';
 import {type RecordUpdate, updateRecord} from '../recordActions';
 import type {FallibleThunk} from '../types';
 
-/** Stores update and then shows it. A deleted record is not written again. */
+/**
+ * Stores update, and then shows it unless signal has aborted. A deleted record
+ * is not written again.
+ */
 export const saveRecordUpdate =
-  (update: RecordUpdate): FallibleThunk =>
+  (update: RecordUpdate, signal?: AbortSignal): FallibleThunk =>
   (dispatch, getState, {runExclusive, services: {keyValueStore}}) =>
     runExclusive(async () => {
       const {id, changes, reportFields} = update;
@@ -25,6 +28,8 @@ export const saveRecordUpdate =
       } catch (error) {
         return getErrorCode(error, 'storageFailed');
       }
-      dispatch(updateRecord(update));
+      if (!signal?.aborted) {
+        dispatch(updateRecord(update));
+      }
       return null;
     });
