@@ -1,9 +1,10 @@
+import {yieldAfterTimeSlice} from '../analysis/batching';
 import {AppError, getErrorCode} from '../services/AppError';
 import type {ByteRange, FileStore} from '../services/FileStore';
 import {concatBytes} from './bytes';
 
 // A FileStore read costs a native round trip, and base64 decoding for each byte.
-const MIN_READ_LENGTH = 8 * 1024;
+const MIN_READ_LENGTH = 32 * 1024;
 
 /** The longest read that Hermes decodes and scans well within one batch. */
 export const MAX_READ_LENGTH = 128 * 1024;
@@ -55,6 +56,9 @@ export const openReader = async (
   const readBytes = async (start: number, length: number) => {
     if (peekBytes(start).length < Math.min(length, fileSize - start)) {
       await fillBuffer(start, Math.max(length, MIN_READ_LENGTH));
+    } else {
+      // One buffer can hold thousands of headers, and a loop may parse them all.
+      await yieldAfterTimeSlice();
     }
     return peekBytes(start).subarray(0, length);
   };

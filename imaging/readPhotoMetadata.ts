@@ -1,6 +1,9 @@
 import {buildAllTags} from '../analysis/metadata/allTags';
 import {getCaptureFields} from '../analysis/metadata/captureFields';
-import {findDisclosures} from '../analysis/metadata/disclosures';
+import {
+  findDisclosures,
+  hasMotionPhotoTag,
+} from '../analysis/metadata/disclosures';
 import {buildImageInfo} from '../analysis/metadata/imageInfo';
 import {getPositionFields} from '../analysis/metadata/position';
 import type {PhotoMetadata} from '../analysis/metadata/types';
@@ -17,15 +20,18 @@ export const readPhotoMetadata = async (
   const reader = await openReader(fileStore, uri);
   const container = await readContainer(reader);
   const {tags, isComplete} = await readTags(reader, container.blocks);
+  const hasUnreadableData =
+    !isComplete || (await container.hasUnreadableData());
+  // An editor can keep the motion photo tag and drop the appended video.
+  const hasEmbeddedVideo =
+    container.hasVideoBoxes ||
+    (container.mayEndWithVideo && hasMotionPhotoTag(tags));
   return {
     imageInfo: buildImageInfo(container.header, tags, reader.fileSize),
     exif: {
       ...getCaptureFields(tags),
       ...getPositionFields(tags),
-      disclosures: findDisclosures(tags, {
-        hasEmbeddedVideo: container.hasEmbeddedVideo,
-        hasUnreadableData: container.hasUnreadableData || !isComplete,
-      }),
+      disclosures: findDisclosures(tags, {hasEmbeddedVideo, hasUnreadableData}),
       allTags: buildAllTags(tags),
     },
   };

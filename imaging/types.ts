@@ -21,7 +21,9 @@ export interface MetadataBlock {
 export interface Container {
   header: ImageHeader;
   blocks: MetadataBlock[];
-  hasEmbeddedVideo: boolean;
-  /** True if the file holds more than the primary image and blocks. */
-  hasUnreadableData: boolean;
+  hasVideoBoxes: boolean;
+  /** False if the file ends with image data, whatever its tags claim. */
+  mayEndWithVideo: boolean;
+  /** Searches for data besides the primary image and blocks, which can cost reads. */
+  hasUnreadableData(): Promise<boolean>;
 }

@@ -23,7 +23,7 @@ export const ADOBE_RGB_INTEROPERABILITY_INDEX = 'R03';
 const MAX_NAME_LENGTH = 60;
 
 const PROFILE_NAMES = [
-  {name: DISPLAY_P3, pattern: /^Display P3$|P3.* sRGB Transfer/},
+  {name: DISPLAY_P3, pattern: /^Display P3$|P3.* sRGB Transfer|^sRGB .*P3/},
   {name: ADOBE_RGB, pattern: /Adobe ?RGB/},
   // c2 and uRGB are compact sRGB profiles that web services embed.
   {name: SRGB, pattern: /^(sRGB(?!.*linear)|c2$|uRGB$)/i},

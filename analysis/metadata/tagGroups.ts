@@ -11,7 +11,7 @@ const GROUP_TITLES: Record<TagGroup, string> = {
   File: 'File',
 };
 
-export interface TagSection {
+interface TagSection {
   title: string;
   data: {name: string; value: string}[];
 }

@@ -12,7 +12,6 @@ import {
 } from '../../analysis/metadata/colorSpace';
 import type {Position} from '../../analysis/metadata/position';
 import {encodeLatin1} from '../../imaging/bytes';
-import {APPLICATION_SEGMENTS} from '../../imaging/jpeg/markers';
 import {
   encodeCoordinate,
   encodeDateTime,
@@ -22,6 +21,7 @@ import {
 
 const {ImageIFD, ExifIFD, GPSIFD, InteropIFD} = piexif;
 
+const JPEG_PREFIX = 'Exif\0\0';
 const EXIF_VERSION = '0232';
 const GPS_VERSION = [2, 3, 0, 0];
 
@@ -109,7 +109,7 @@ export const encodeExif = ({
         ? {[InteropIFD.InteroperabilityIndex]: ADOBE_RGB_INTEROPERABILITY_INDEX}
         : {},
   });
-  const tiff = payload.slice(APPLICATION_SEGMENTS.exif.identifier.length);
+  const tiff = payload.slice(JPEG_PREFIX.length);
   // piexifjs omits the last directory's next-directory offset, which readers expect.
   return encodeLatin1(`${tiff}\0\0\0\0`);
 };

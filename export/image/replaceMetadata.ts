@@ -5,7 +5,7 @@ import {
   openReader,
 } from '../../imaging/bufferedReader';
 import {concatBytes} from '../../imaging/bytes';
-import {detectFormat} from '../../imaging/detectFormat';
+import {readContainer} from '../../imaging/readContainer';
 import {AppError} from '../../services/AppError';
 import type {FileStore} from '../../services/FileStore';
 import type {ImageOutput, OutputFormat} from '../../services/ImageRenderer';
@@ -53,7 +53,7 @@ export const replaceMetadata = async (
   content: ExifContent,
 ) => {
   const reader = await openReader(fileStore, sourceUri);
-  const format = await detectFormat(reader);
+  const {format} = (await readContainer(reader)).header;
   if (!isSameFormat(format, output.format)) {
     throw new AppError(
       'unsupportedFormat',

@@ -10,6 +10,7 @@ import {
 
 // After the identifier: JFIF's version and density, or Adobe's color transform.
 const FIELDS_LENGTH = 7;
+const EXIF_PADDING = Uint8Array.of(0);
 const NO_THUMBNAIL = Uint8Array.of(0, 0);
 
 /** Keeps a segment's fixed fields, and replaces what follows them with suffix. */
@@ -53,7 +54,8 @@ export const selectJpegParts = async (
   return [
     START_OF_IMAGE,
     ...(jfif ? rebuildSegment('jfif', jfif, NO_THUMBNAIL) : []),
-    encodeSegmentPrefix('exif', exifBytes.length),
+    encodeSegmentPrefix('exif', EXIF_PADDING.length + exifBytes.length),
+    EXIF_PADDING,
     exifBytes,
     ...segments.flatMap(selectImageParts),
   ];

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import {SRGB} from '../../analysis/metadata/colorSpace';
 import {UPRIGHT_ORIENTATION} from '../../analysis/metadata/orientation';
 import {IDENTITY_MATRIX} from '../../filters/colorMatrix';
@@ -70,9 +71,7 @@ export const writeExportImage = async (
     await fileStore.moveFile(partialUri, uri);
   } finally {
     // A failed removal must not replace the error that names the cause.
-    await Promise.allSettled([
-      fileStore.removePath(partialUri),
-      fileStore.removePath(renderedUri),
-    ]);
+    await fileStore.removePath(partialUri).catch(noop);
+    await fileStore.removePath(renderedUri).catch(noop);
   }
 };

@@ -1,13 +1,9 @@
-import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 import type {ColorCodePoints} from '../../analysis/metadata/colorSpace';
 import {AppError} from '../../services/AppError';
-import {
-  type BufferedReader,
-  type FilePart,
-  getPartLength,
-} from '../bufferedReader';
-import {encodeSegmentPrefix, START_OF_IMAGE} from '../jpeg/segments';
+import type {BufferedReader} from '../bufferedReader';
+import {decodeLatin1} from '../bytes';
+import {wrapInJpeg} from '../jpeg/segments';
 import {hasTrailer} from '../trailer';
 import type {Container, MetadataBlock} from '../types';
 import {findBox, openBox, readBoxes} from './boxes';
@@ -30,13 +26,6 @@ const UNREADABLE_PROPERTY_TYPES = ['uuid', 'udes', 'altt', 'crtt', 'mdft'];
 const COLOR_TYPE_LENGTH = 4;
 // The sequence number and the segment count of a profile in one JPEG segment.
 const ICC_SEQUENCE = Uint8Array.of(1, 1);
-
-/** exifreader can't take a HEIC without its image data, but it can a JPEG. */
-const wrapInJpeg = (kind: 'xmp' | 'icc', parts: FilePart[]) => [
-  START_OF_IMAGE,
-  encodeSegmentPrefix(kind, sumBy(parts, getPartLength)),
-  ...parts,
-];
 
 const getItemBlocks = ({type, extents}: HeicItem): MetadataBlock[] => {
   if (type === XMP_ITEM_TYPE) {
@@ -68,10 +57,18 @@ const readColorProperties = async (
   return {codePoints, blocks: profileBlock ? [profileBlock] : []};
 };
 
-const assertImageDataPresent = (items: HeicItem[], fileSize: number) => {
+/** boxesEnd is the end of the last complete top-level box. */
+const assertItemsPresent = async (
+  reader: BufferedReader,
+  items: HeicItem[],
+  boxesEnd: number,
+) => {
+  const {fileSize} = reader;
+  const nextBoxType = decodeLatin1(await reader.readBytes(boxesEnd + 4, 4));
+  // While mdat is complete, a metadata item beyond the end only has a bad offset.
   const truncatedItem = items.find(
     ({type, extents}) =>
-      IMAGE_ITEM_TYPES.includes(type) &&
+      (IMAGE_ITEM_TYPES.includes(type) || nextBoxType === 'mdat') &&
       extents.some(({end}) => end > fileSize),
   );
   if (truncatedItem) {
@@ -115,17 +112,20 @@ export const readHeicContainer = async (
   }
   const directory = await readItemDirectory(reader, meta);
   const header = await readHeicHeader(reader, directory);
-  assertImageDataPresent(directory.items, fileSize);
+  const boxesEnd = boxes[boxes.length - 1].end;
+  await assertItemsPresent(reader, directory.items, boxesEnd);
+  const hasVendorData =
+    boxes.some(({type}) => !KNOWN_BOX_TYPES.includes(type)) ||
+    (await hasTrailer(reader, boxesEnd));
   const color = await readColorProperties(reader, directory);
   // The first value of a tag wins, so the primary image's metadata goes first.
   const items = union(findAttachedItems(directory, 'cdsc'), directory.items);
   return {
     header: {...header, codePoints: color.codePoints},
     blocks: [...color.blocks, ...items.flatMap(getItemBlocks)],
-    hasEmbeddedVideo: boxes.some(({type}) => VIDEO_BOX_TYPES.includes(type)),
-    hasUnreadableData:
-      boxes.some(({type}) => !KNOWN_BOX_TYPES.includes(type)) ||
-      hasUnreadableItem(directory) ||
-      (await hasTrailer(reader, boxes[boxes.length - 1].end)),
+    hasVideoBoxes: boxes.some(({type}) => VIDEO_BOX_TYPES.includes(type)),
+    mayEndWithVideo: hasVendorData,
+    hasUnreadableData: async () =>
+      hasVendorData || hasUnreadableItem(directory),
   };
 };

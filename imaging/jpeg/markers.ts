@@ -27,7 +27,7 @@ export const MARKERS = {
 /** The known APPn segments. A payload starts with its identifier. */
 export const APPLICATION_SEGMENTS = {
   jfif: {marker: MARKERS.APP0, identifier: 'JFIF\0'},
-  exif: {marker: MARKERS.APP1, identifier: 'Exif\0\0'},
+  exif: {marker: MARKERS.APP1, identifier: 'Exif\0'},
   xmp: {marker: MARKERS.APP1, identifier: 'http://ns.adobe.com/xap/1.0/\0'},
   icc: {marker: MARKERS.APP2, identifier: 'ICC_PROFILE\0'},
   photoshop: {marker: MARKERS.APP13, identifier: 'Photoshop 3.0\0'},

@@ -4,13 +4,13 @@ import {AppError} from '../../services/AppError';
 import {type BufferedReader, getPartLength, readParts} from '../bufferedReader';
 import {createByteCursor} from '../byteCursor';
 import type {Container, MetadataBlock} from '../types';
-import {inspectTail} from './inspectTail';
 import {
   type JpegSegment,
   readJpegSegments,
   SEGMENT_HEADER_LENGTH,
   START_OF_IMAGE,
 } from './segments';
+import {hasDataBesideScans, inspectTail} from './tail';
 
 // The length of a JFIF segment that has no thumbnail.
 const JFIF_SEGMENT_LENGTH = 18;
@@ -81,11 +81,12 @@ export const readJpegContainer = async (
 ): Promise<Container> => {
   const segments = await readJpegSegments(reader, {lastKind: 'scan'});
   const frameBytes = await readParts(reader, [getFrameSegment(segments)]);
-  const tail = await inspectTail(reader, segments[segments.length - 1].end);
+  const scanStart = segments[segments.length - 1].end;
   return {
     header: parseFrameHeader(frameBytes),
     blocks: getBlocks(segments),
-    hasEmbeddedVideo: tail.hasEmbeddedVideo,
-    hasUnreadableData: tail.hasUnreadableData || hasUnreadableSegment(segments),
+    ...(await inspectTail(reader, scanStart)),
+    hasUnreadableData: async () =>
+      hasUnreadableSegment(segments) || hasDataBesideScans(reader, scanStart),
   };
 };

@@ -1,6 +1,12 @@
+import sumBy from 'lodash/sumBy';
 import {AppError} from '../../services/AppError';
 import type {ByteRange} from '../../services/FileStore';
-import {type BufferedReader, MAX_READ_LENGTH} from '../bufferedReader';
+import {
+  type BufferedReader,
+  type FilePart,
+  getPartLength,
+  MAX_READ_LENGTH,
+} from '../bufferedReader';
 import {
   concatBytes,
   decodeLatin1,
@@ -131,3 +137,13 @@ export const encodeSegmentPrefix = (
     encodeLatin1(identifier),
   ]);
 };
+
+/** Makes a JPEG of one segment, in which exifreader accepts metadata of any origin. */
+export const wrapInJpeg = <Part extends FilePart>(
+  kind: ApplicationKind,
+  parts: Part[],
+) => [
+  START_OF_IMAGE,
+  encodeSegmentPrefix(kind, sumBy(parts, getPartLength)),
+  ...parts,
+];

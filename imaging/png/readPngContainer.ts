@@ -91,9 +91,10 @@ export const readPngContainer = async (
   return {
     header: await readHeader(reader, chunks),
     blocks: chunks.flatMap(getChunkBlocks),
-    hasEmbeddedVideo: false,
-    hasUnreadableData:
+    hasVideoBoxes: false,
+    mayEndWithVideo: false,
+    hasUnreadableData: async () =>
       chunks.some(({type}) => !KNOWN_CHUNK_TYPES.has(type)) ||
-      (await hasTrailer(reader, chunks[chunks.length - 1].end)),
+      hasTrailer(reader, chunks[chunks.length - 1].end),
   };
 };

@@ -1,5 +1,6 @@
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import castArray from 'lodash/castArray';
+import compact from 'lodash/compact';
 import round from 'lodash/round';
 import {decodeLatin1, decodeUtf8} from '../bytes';
 import {convertText} from './convertText';
@@ -32,9 +33,9 @@ const decodeEncodedText = (bytes: Uint8Array, isLittleEndian: boolean) => {
   const code = decodeLatin1(bytes.subarray(0, CHARACTER_CODE_LENGTH));
   const content = bytes.subarray(CHARACTER_CODE_LENGTH);
   if (code.startsWith('UNICODE')) {
-    return new TextDecoder(isLittleEndian ? 'utf-16le' : 'utf-16be').decode(
-      content,
-    );
+    const decoder = new TextDecoder(isLittleEndian ? 'utf-16le' : 'utf-16be');
+    // Streaming holds back an odd last byte, which is a one-byte terminator.
+    return decoder.decode(content, {stream: true});
   }
   // Some writers omit the character code.
   return decodeUtf8(/^(ASCII|JIS|\0)/.test(code) ? content : bytes);
@@ -74,10 +75,12 @@ const convertValue = (
     return convertText(key, String(description), computed.trim());
   }
   const values = castArray(computed);
-  // exifreader splits text at each NUL. The value ends at the first one.
+  // exifreader splits text at each NUL. The value ends at the first one that
+  // is not part of a character code.
   if (typeof values[values.length - 1] === 'string') {
-    const text = values.filter(Boolean).join(' ');
-    return convertText(key, text, String(values[0] ?? '').trim());
+    const strings = values[0] === 'ASCII' ? compact(values.slice(1)) : values;
+    const text = compact(strings).join(' ');
+    return convertText(key, text, String(strings[0] ?? '').trim());
   }
   const numbers = values.map(value => Number(value ?? NaN));
   // Windows stores its text tags as bytes.

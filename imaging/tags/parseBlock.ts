@@ -1,50 +1,50 @@
 import {DOMParser} from '@xmldom/xmldom';
-import {load} from 'exifreader';
+import {type ExcludeTagsOptions, load} from 'exifreader';
 import noop from 'lodash/noop';
 import {findTag} from '../../analysis/metadata/tags';
-import {containsBytes, decodeLatin1, decodeUtf8, encodeLatin1} from '../bytes';
+import {decodeLatin1, decodeUtf8} from '../bytes';
 import type {BlockKind} from '../types';
 import {convertTags} from './convertTags';
 import {convertText} from './convertText';
 import {inflateChunk} from './inflate';
 import type {ParseResult} from './parseResult';
+import {decodeRawProfile} from './rawProfile';
+import {
+  hasLatitudeEntry,
+  hasMakerNoteEntry,
+  hasSkippedPhotoshopResource,
+} from './skippedData';
 
 const TIFF_HEADER_PATTERN = /II\*\0|MM\0\*/;
 const MAX_EXIF_PREFIX_LENGTH = 64;
 // Writers leave empty EXIF directories and IPTC resources up to this length.
 const MAX_EMPTY_BLOCK_LENGTH = 64;
-// A GPSLatitude directory entry (tag 2, three rationals) in either byte order.
-const LATITUDE_ENTRY_PATTERNS = [
-  Uint8Array.of(2, 0, 5, 0, 3, 0, 0, 0),
-  Uint8Array.of(2, 0, 5, 0, 0, 0, 3),
-];
-// Photoshop's thumbnail, EXIF and XMP resources, which exifreader skips.
-const SKIPPED_RESOURCE_PATTERNS = [
-  encodeLatin1('8BIM\x04\x0c'),
-  encodeLatin1('8BIM\x04\x22'),
-  encodeLatin1('8BIM\x04\x24'),
-];
 
 // Without a handler, xmldom logs each fault that it recovers from.
 const domParser = new DOMParser({onError: noop});
-
-const containsAny = (bytes: Uint8Array, patterns: Uint8Array[]) =>
-  patterns.some(pattern => containsBytes(bytes, pattern));
 
 const getTiffBytes = (bytes: Uint8Array) => {
   const prefix = decodeLatin1(bytes.subarray(0, MAX_EXIF_PREFIX_LENGTH));
   return bytes.subarray(Math.max(prefix.search(TIFF_HEADER_PATTERN), 0));
 };
 
-const parseFile = async (bytes: Uint8Array): Promise<ParseResult> => {
+const parseFile = async (
+  bytes: Uint8Array,
+  excludeTags?: ExcludeTagsOptions,
+): Promise<ParseResult> => {
   const groups = await load(bytes, {
     async: true,
     expanded: true,
     computed: true,
     includeUnknown: true,
+    excludeTags,
     domParser,
     decompress: {deflate: inflateChunk},
   });
+  const rawProfile = decodeRawProfile(groups);
+  if (rawProfile) {
+    return parseBlock(rawProfile.kind, rawProfile.bytes);
+  }
   const isLittleEndian = decodeLatin1(bytes.subarray(0, 2)) === 'II';
   const {tags, isComplete} = convertTags(groups, isLittleEndian);
   // exifreader reports most damage by returning nothing.
@@ -53,18 +53,23 @@ const parseFile = async (bytes: Uint8Array): Promise<ParseResult> => {
 };
 
 const parseExif = async (tiff: Uint8Array): Promise<ParseResult> => {
-  const {tags, isComplete} = await parseFile(tiff);
+  // exifreader copies a maker note byte by byte, at 1 ms a kilobyte on Hermes.
+  const {tags, isComplete} = await parseFile(tiff, {
+    exif: ['MakerNote'],
+    makerNotes: true,
+  });
   // Some editors remove only the pointer to the GPS directory.
   const hasUnlinkedPosition =
-    !findTag(tags, 'GPS:GPSLatitude') &&
-    containsAny(tiff, LATITUDE_ENTRY_PATTERNS);
-  return {tags, isComplete: isComplete && !hasUnlinkedPosition};
+    !findTag(tags, 'GPS:GPSLatitude') && hasLatitudeEntry(tiff);
+  return {
+    tags,
+    isComplete: isComplete && !hasUnlinkedPosition && !hasMakerNoteEntry(tiff),
+  };
 };
 
 const parseText = async (bytes: Uint8Array): Promise<ParseResult> => {
   const {tags, isComplete} = await parseFile(bytes);
-  const hasSkippedResource = containsAny(bytes, SKIPPED_RESOURCE_PATTERNS);
-  return {tags, isComplete: isComplete && !hasSkippedResource};
+  return {tags, isComplete: isComplete && !hasSkippedPhotoshopResource(bytes)};
 };
 
 /** May reject if the block is damaged. */

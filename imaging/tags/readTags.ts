@@ -39,10 +39,10 @@ export const readTags = async (
   const results = difference(blocks, selectedBlocks).map(getFailureResult);
   for (const block of selectedBlocks) {
     const bytes = await readParts(reader, block.parts);
-    await yieldAfterTimeSlice();
     results.push(
       await parseBlock(block.kind, bytes).catch(() => getFailureResult(block)),
     );
+    await yieldAfterTimeSlice();
   }
   return mergeResults(results);
 };

@@ -1,0 +1,17 @@
+import {readPhotoMetadata} from '../imaging/readPhotoMetadata';
+import {createFileStoreFake, writeTemporaryFile} from './file-store-fake';
+
+/** Reads the PhotoMetadata of a file that holds bytes. */
+export const readMetadata = (bytes, fileStore = createFileStoreFake()) =>
+  readPhotoMetadata(fileStore, writeTemporaryFile(bytes));
+
+/** A FileStore that appends the length of each read to readLengths. */
+export const createRecordingFileStore = () => {
+  const fileStore = createFileStoreFake();
+  const readLengths = [];
+  const readBytes = (uri, range) => {
+    readLengths.push(range.end - range.start);
+    return fileStore.readBytes(uri, range);
+  };
+  return {...fileStore, readBytes, readLengths};
+};
