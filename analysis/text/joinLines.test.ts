@@ -32,6 +32,7 @@ it.each([
   ['well-', 'known', 'well-known'],
   ['state-of-the-', 'art', 'state-of-the-art'],
   ['up-', 'to-date', 'up-to-date'],
+  ['long-', 'term', 'long-term'],
   ['24-', 'hour', '24-hour'],
   ['COVID-', '19', 'COVID-19'],
   ['old—', 'very old', 'old—very old'],

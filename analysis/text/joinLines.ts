@@ -15,6 +15,8 @@ const TRAILING_DASH_PATTERN = /\S[–—/]$/;
 // A number, an address, a longer compound, or a word that usually starts a compound.
 const COMPOUND_STEM_PATTERN =
   /[\d/@-]|^(self|well|half|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)$/i;
+const COMPOUND_ENDING_PATTERN =
+  /-.|^(based|friendly|level|owned|related|scale|term)\b/i;
 
 const getFirstWord = (row: string): string => row.split(' ', 1)[0];
 
@@ -23,7 +25,10 @@ const getLastWord = (row: string): string =>
 
 /** True if the hyphen between stem and ending exists only because of the line break. */
 const isHyphenation = (stem: string, ending: string): boolean => {
-  if (COMPOUND_STEM_PATTERN.test(stem) || /-./.test(ending)) {
+  if (
+    COMPOUND_STEM_PATTERN.test(stem) ||
+    COMPOUND_ENDING_PATTERN.test(ending)
+  ) {
     return false;
   }
   return hasLowerCase(stem)
