@@ -2,7 +2,6 @@ import {strToU8} from 'fflate';
 import {getFilterSelection} from '../analysis/filterSelection';
 import type {Analysis, Report} from '../analysis/types';
 import {getSelectionMatrix} from '../filters/filterMatrix';
-import type {ColorMatrix} from '../filters/types';
 import type {ImageOutput, OutputFormat} from '../services/ImageRenderer';
 import type {Services} from '../services/Services';
 import {getDefaultExportOptions} from './defaultOptions';
@@ -48,17 +47,6 @@ const getImageOutput = (
   format,
 });
 
-/** Returns null if no pixel changes, so that the image is not recompressed. */
-const getColorMatrix = ({
-  analysis,
-  options,
-}: ExportRequest): ColorMatrix | null => {
-  const selection = getFilterSelection(analysis);
-  return options.applyFilter && selection && selection.intensity > 0
-    ? getSelectionMatrix(selection)
-    : null;
-};
-
 const writeReports = async (
   services: ExportServices,
   request: ExportRequest,
@@ -90,7 +78,9 @@ export const buildExportFiles = async (
   await writeExportImage(services, {
     sourceUri: analysis.originalUri,
     output,
-    colorMatrix: getColorMatrix(request),
+    colorMatrix: options.applyFilter
+      ? getSelectionMatrix(getFilterSelection(analysis))
+      : null,
     metadataPolicy: options.stripGps ? 'stripLocation' : 'keep',
   });
   if (!includeReport) {

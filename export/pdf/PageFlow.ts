@@ -38,7 +38,7 @@ export class PageFlow {
     return {canvas: this.canvases[this.canvases.length - 1], frame};
   }
 
-  wrapText(text: string, maxWidth: number, style: TextStyle): string[] {
+  wrapText(text: string, maxWidth: number, style: TextStyle): Iterable<string> {
     const typeface = this.typefaces[style.weight];
     return wrapText(text, maxWidth, part =>
       typeface.measureText(part, style.size),

@@ -12,5 +12,5 @@ it.each([
   ['drops invisible characters', 'a\u00adb\u200bc', ['abc']],
   ['returns one line for empty text', '', ['']],
 ])('%s', (_behavior, text, expected) => {
-  expect(wrapText(text, 5, countCharacters)).toEqual(expected);
+  expect([...wrapText(text, 5, countCharacters)]).toEqual(expected);
 });

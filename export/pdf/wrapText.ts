@@ -23,29 +23,33 @@ const breakWord = (
   return pieces;
 };
 
-/** Returns at least one line. Any whitespace, including `\n`, separates words. */
-export const wrapText = (
+/**
+ * Produces at least one line, lazily, so that a caller can pause inside a long
+ * paragraph. Any whitespace, including `\n`, separates words.
+ */
+export function* wrapText(
   text: string,
   maxWidth: number,
   measureText: MeasureText,
-): string[] => {
+): Iterable<string> {
   // Text is drawn without shaping, so an accent must be part of its letter.
   const visibleText = text.normalize('NFC').replace(INVISIBLE_PATTERN, '');
   const spaceWidth = measureText(' ');
-  const lines: string[] = [];
+  let line = '';
   let lineWidth = Infinity;
-  for (const word of visibleText.trim().split(/\s+/)) {
-    const wordWidth = measureText(word);
-    if (lineWidth + spaceWidth + wordWidth <= maxWidth) {
-      lines[lines.length - 1] += ` ${word}`;
-      lineWidth += spaceWidth + wordWidth;
-    } else if (wordWidth <= maxWidth) {
-      lines.push(word);
-      lineWidth = wordWidth;
-    } else {
-      lines.push(...breakWord(word, maxWidth, measureText));
-      lineWidth = measureText(lines[lines.length - 1]);
+  for (const word of visibleText.match(/\S+/g) ?? []) {
+    lineWidth += spaceWidth + measureText(word);
+    if (lineWidth <= maxWidth) {
+      line += ` ${word}`;
+      continue;
     }
+    for (const piece of breakWord(word, maxWidth, measureText)) {
+      if (line !== '') {
+        yield line;
+      }
+      line = piece;
+    }
+    lineWidth = measureText(line);
   }
-  return lines;
-};
+  yield line;
+}

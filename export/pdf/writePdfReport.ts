@@ -13,18 +13,15 @@ const createPhotoJpeg = async (
   temporaryUri: string,
 ): Promise<Uint8Array> => {
   const longSide = computePhotoLongSide(displaySize);
-  try {
-    await analyzer.downscale(analysisCopyUri, longSide, {
-      uri: temporaryUri,
-      format: 'jpeg',
-    });
-    const end = await fileStore.getFileSize(temporaryUri);
-    const bytes = await fileStore.readBytes(temporaryUri, {start: 0, end});
-    // pdf-lib reads a JPEG from the start of its buffer, whatever the byteOffset.
-    return new Uint8Array(bytes);
-  } finally {
-    await fileStore.removePath(temporaryUri);
-  }
+  await analyzer.downscale(analysisCopyUri, longSide, {
+    uri: temporaryUri,
+    format: 'jpeg',
+  });
+  const end = await fileStore.getFileSize(temporaryUri);
+  const bytes = await fileStore.readBytes(temporaryUri, {start: 0, end});
+  await fileStore.removePath(temporaryUri);
+  // pdf-lib reads a JPEG from the start of its buffer, whatever the byteOffset.
+  return new Uint8Array(bytes);
 };
 
 export const writePdfReport = async (

@@ -38,7 +38,7 @@ export const drawPropertyTable = async (
   const secondaryStyle = {...textStyle, color: COLORS.textSecondary};
   const valueOffset = labelWidth + LABEL_GAP;
   const wrapCell = (text: string, width: number) =>
-    flow.wrapText(truncate(text, TRUNCATION), width, textStyle);
+    Array.from(flow.wrapText(truncate(text, TRUNCATION), width, textStyle));
 
   for (const rowProperties of chunk(properties, COLUMN_COUNT)) {
     const cells = rowProperties.map(({label, value}) => ({

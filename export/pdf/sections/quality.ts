@@ -62,7 +62,7 @@ export const drawQuality = async (
   await drawHeading(flow, PDF_STRINGS.quality);
   for (const metrics of chunk(describeQuality(quality), COLUMN_COUNT)) {
     const explanations = metrics.map(({explanation}) =>
-      flow.wrapText(explanation, TEXT_WIDTH, TEXT_STYLES.caption),
+      Array.from(flow.wrapText(explanation, TEXT_WIDTH, TEXT_STYLES.caption)),
     );
     const lineCount = Math.max(...explanations.map(lines => lines.length));
     const {canvas, frame} = await flow.addRow(computeCardHeight(lineCount));
