@@ -14,7 +14,7 @@ const RAW_DETECTIONS = {
   ],
 };
 
-const createTextLine = (text, top) => ({
+export const createTextLine = (text, top) => ({
   text,
   confidence: 0.95,
   corners: [

@@ -13,15 +13,17 @@ const findPanGesture = element => {
     : findPanGesture(element.parent);
 };
 
-export const swipeRowLeft = row =>
-  act(async () =>
+export const swipeRowLeft = async row => {
+  await fireEventAsync(row, 'layout', {nativeEvent: {layout: {width: 100}}});
+  await act(async () =>
     fireGestureHandler(findPanGesture(row), [
       {state: State.BEGAN, translationX: 0},
       {state: State.ACTIVE, translationX: -50},
       {state: State.ACTIVE, translationX: -100},
-      {state: State.END, translationX: -100},
+      {state: State.END, translationX: -100, velocityX: 0},
     ]),
   );
+};
 
 /** Asks for a row's deletion as a screen reader does. */
 export const runDeleteAction = row =>

@@ -17,7 +17,13 @@ import {launchApp} from '../store/thunks/launchApp';
 import {createCameraJpeg} from './fixtures/metadata';
 import {createServicesFake} from './services-fake';
 
-const WAIT_OPTIONS = {timeout: 30000};
+const WAIT_OPTIONS = {timeout: 15000};
+
+// The whole app works in the background on real timers, so renders outside
+// act are expected. Tests wait for the result that they assert.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 /** Launches the whole app. Call it again with the same services to relaunch. */
 export const renderApp = async (services = createServicesFake()) => {

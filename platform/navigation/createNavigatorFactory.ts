@@ -17,9 +17,13 @@ export const createNavigatorFactory = (): CreateNavigator => {
   const events = Navigation.events();
 
   const visibilityListeners = new Set<() => void>();
-  let visibleComponentId: string | undefined;
+  const visibleComponentIds = new Set<string>();
   events.registerComponentDidAppearListener(({componentId}) => {
-    visibleComponentId = componentId;
+    visibleComponentIds.add(componentId);
+    visibilityListeners.forEach(listener => listener());
+  });
+  events.registerComponentDidDisappearListener(({componentId}) => {
+    visibleComponentIds.delete(componentId);
     visibilityListeners.forEach(listener => listener());
   });
 
@@ -65,7 +69,7 @@ export const createNavigatorFactory = (): CreateNavigator => {
       );
       return () => subscription.remove();
     },
-    isVisible: () => visibleComponentId === componentId,
+    isVisible: () => visibleComponentIds.has(componentId),
     addVisibilityListener: listener => {
       visibilityListeners.add(listener);
       return () => visibilityListeners.delete(listener);

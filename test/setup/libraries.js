@@ -12,6 +12,13 @@ jest.mock('remx', () => {
   return {...remx, connect: () => remx.observer};
 });
 
+// Jest has no native views to measure, and Reanimated warns on each attempt.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: () => ({pageX: 0}),
+}));
+
 // Under Jest, Skia.Data.fromURI calls fetch, and Node's fetch rejects file URLs.
 const fetchFromNetwork = global.fetch;
 global.fetch = async (url, options) =>

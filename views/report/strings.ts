@@ -110,7 +110,7 @@ export const strings = {
     titles: {
       location: 'This photo shows where it was taken',
       hiddenLocation: 'The original may show where it was taken',
-      unreadable: 'This photo may reveal more than it shows',
+      unreadable: 'No location in the readable metadata',
       details: "No location in this photo's metadata",
       none: "Nothing personal in this photo's metadata",
     },

@@ -42,6 +42,7 @@ export const useZoomGesture = (
         );
       });
     const pan = Gesture.Pan()
+      .withTestId('photo.pan')
       .enabled(isZoomed)
       .minDistance(PAN_MIN_DISTANCE)
       .averageTouches(true)

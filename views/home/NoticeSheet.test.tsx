@@ -1,0 +1,115 @@
+import {changeHistoryLimit} from '../../store/thunks/changeHistoryLimit';
+import {createCameraJpeg} from '../../test/fixtures/metadata';
+import {launchStore} from '../../test/launch-store';
+import {
+  analyzePhoto,
+  findRole,
+  findText,
+  getScreen,
+  pickPhoto,
+  pressButton,
+  pressTopBarButton,
+  renderApp,
+  waitUntil,
+} from '../../test/render-app';
+import {createServicesWithHistory} from '../../test/seed-history';
+import {selectAnalyses} from '../../store/history';
+
+describe('a refused photo', () => {
+  it.each([
+    ['This file is empty', new Uint8Array()],
+    [
+      "This file type isn't supported",
+      Buffer.from('GIF89a with some more bytes'),
+    ],
+    ['This photo is incomplete', createCameraJpeg().slice(0, -20)],
+  ])('says: %s', async (expectedTitle, bytes) => {
+    const {services} = await renderApp();
+
+    await pickPhoto(services, bytes);
+
+    expect(await findText(expectedTitle)).toBeVisible();
+  });
+
+  it('names low storage', async () => {
+    const {services} = await renderApp();
+    services.fileStore.getFreeByteCount = async () => 0;
+
+    await pickPhoto(services);
+
+    expect(await findText('Not enough storage')).toBeVisible();
+  });
+
+  it('imports an unsaved capture on Try again', async () => {
+    const {services} = await renderApp();
+    const fullDisk = jest
+      .spyOn(services.fileStore, 'getFreeByteCount')
+      .mockResolvedValue(0);
+    await pressButton('Camera');
+    await pressButton('Take photo');
+    await findText(/isn't saved yet/);
+    fullDisk.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await findRole('tab', 'Info')).toBeVisible();
+  });
+});
+
+it('offers the system settings when library access is denied', async () => {
+  const {services} = await renderApp();
+  services.permissions.statuses.photoLibrary = 'blocked';
+  await pressButton('Photo library');
+
+  await pressButton('Open Settings');
+
+  expect(services.permissions.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('shows no notice when the picker is cancelled', async () => {
+  await renderApp();
+
+  await pressButton('Photo library');
+
+  expect(getScreen().getByRole('heading')).toHaveTextContent(
+    'Analyze your first photo',
+  );
+});
+
+describe('a full history', () => {
+  const exceedHistoryLimit = async () => {
+    const services = await createServicesWithHistory(10, 'camera');
+    const {dispatch} = await launchStore(services);
+    await dispatch(changeHistoryLimit(10));
+    const {store} = await renderApp(services);
+    await analyzePhoto(services);
+    await pressTopBarButton('back');
+    await findText('Your history is full');
+    return () => selectAnalyses(store.getState()).length;
+  };
+
+  it('warns about a photo taken in the app', async () => {
+    await exceedHistoryLimit();
+
+    expect(
+      getScreen().getByText(/^One photo was taken in Stillscope/),
+    ).toBeVisible();
+  });
+
+  it('removes the oldest record when the user agrees', async () => {
+    const getRecordCount = await exceedHistoryLimit();
+
+    await pressButton('Remove oldest');
+
+    await waitUntil(() => expect(getRecordCount()).toBe(10));
+  });
+
+  it('opens Settings and removes nothing on Raise limit', async () => {
+    const getRecordCount = await exceedHistoryLimit();
+
+    await pressButton('Raise limit');
+    await findText('History limit');
+
+    expect(getRecordCount()).toBe(11);
+  });
+});
