@@ -11,7 +11,7 @@ const human = new Human({
   // Otherwise a similar photo gets the previous photo's result.
   cacheSensitivity: 0,
   warmup: 'none',
-  object: {enabled: true, minConfidence: 0.2, maxDetected: 20},
+  object: {enabled: true, minConfidence: 0.3, maxDetected: 20},
   body: DISABLED,
   face: DISABLED,
   filter: DISABLED,

@@ -2,7 +2,7 @@ import once from 'lodash/once';
 import {createWorker, OEM, PSM} from 'tesseract.js';
 import type {TextLine} from '../../analysis/text/types';
 import {readBlob} from './blobStorage';
-import {convertTesseractLine} from './convertTesseractLine';
+import {parseTesseractTsv} from './parseTesseractTsv';
 
 const SAUVOLA_THRESHOLDING = '2';
 
@@ -23,10 +23,7 @@ const getWorker = once(async () => {
 
 export const recognizeText = async (uri: string): Promise<TextLine[]> => {
   const [worker, blob] = await Promise.all([getWorker(), readBlob(uri)]);
-  const {width, height} = await createImageBitmap(blob);
-  const {data} = await worker.recognize(blob, {}, {blocks: true, text: false});
-  return (data.blocks ?? [])
-    .flatMap(block => block.paragraphs)
-    .flatMap(paragraph => paragraph.lines)
-    .flatMap(line => convertTesseractLine(line, {width, height}));
+  // The `blocks` output is invalid JSON for some photos without text.
+  const {data} = await worker.recognize(blob, {}, {tsv: true});
+  return parseTesseractTsv(data.tsv ?? '');
 };
