@@ -26,7 +26,7 @@ interface FilterEditorProps {
   thumbnail: SkImage;
 }
 
-const MIN_PREVIEW_HEIGHT = 140;
+const MIN_PREVIEW_HEIGHT = 120;
 
 export const FilterEditor = ({
   analysisId,

@@ -3,7 +3,12 @@ import {Image, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import type {Filter, FilterId} from '../../filters/types';
-import {FIXED_COLORS, RADIUS, type ThemeColors} from '../../helpers/theme';
+import {
+  FIXED_COLORS,
+  RADIUS,
+  SPACING,
+  type ThemeColors,
+} from '../../helpers/theme';
 import {useThemedStyles} from '../../helpers/useThemedStyles';
 
 interface FilterTileProps {
@@ -39,7 +44,8 @@ export const FilterTile = memo(
         </View>
         <AppText
           variant={isSelected ? 'labelStrong' : 'label'}
-          color={isSelected ? 'accent' : 'textSecondary'}>
+          color={isSelected ? 'accent' : 'textSecondary'}
+          style={styles.name}>
           {filter.name}
         </AppText>
       </Touchable>
@@ -56,6 +62,7 @@ const createStyles = (colors: ThemeColors) =>
       borderRadius: RADIUS.thumbnail + 2 * RING_WIDTH,
       borderColor: FIXED_COLORS.transparent,
     },
+    name: {paddingHorizontal: SPACING.xs},
     selectedRing: {borderColor: colors.accent},
     thumbnail: {
       width: THUMBNAIL_SIZE,
