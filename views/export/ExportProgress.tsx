@@ -3,6 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {GradientBar} from '../../components/charts/GradientBar';
 import {Spinner} from '../../components/icons/Spinner';
+import {SpacedRow} from '../../components/SpacedRow';
 import type {ExportStage} from '../../export/types';
 import {SPACING} from '../../helpers/theme';
 import {strings} from './strings';
@@ -29,10 +30,10 @@ export const ExportProgress = ({stage}: ExportProgressProps) => {
       role="progressbar"
       aria-label={label}
       style={styles.progress}>
-      <View style={styles.header}>
+      <SpacedRow>
         <AppText variant="bodyStrong">{label}</AppText>
         <Spinner size={18} />
-      </View>
+      </SpacedRow>
       <GradientBar fraction={STAGE_FRACTIONS[stage]} />
     </View>
   );
@@ -40,10 +41,4 @@ export const ExportProgress = ({stage}: ExportProgressProps) => {
 
 const styles = StyleSheet.create({
   progress: {gap: SPACING.sm, paddingBottom: SPACING.xs},
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-  },
 });

@@ -5,7 +5,7 @@ import type {OutputFormat} from '../../services/ImageRenderer';
 const DAMAGED_COPY =
   "Stillscope's copy of this photo is missing or damaged. Analyze the photo again, then export it.";
 const TOO_LARGE =
-  "This phone doesn't have enough memory to convert a photo this large. Close other apps and try again, or export it as JPEG without a filter.";
+  "This phone doesn't have enough memory to convert a photo this large. Close other apps and try again. A JPEG or PNG needs no converting if you keep its format and leave out the filter.";
 
 export const strings = {
   title: 'Export',

@@ -49,14 +49,15 @@ export const useExportForm = (analysis: Analysis) => {
     }
   };
 
-  const startExport = async (destination: ExportDestination) => {
+  const startExport = (destination: ExportDestination) => {
     if (isSubmittingRef.current) {
       return;
     }
     isSubmittingRef.current = true;
     destinationRef.current = destination;
-    await formik.submitForm();
-    isSubmittingRef.current = false;
+    formik.submitForm().finally(() => {
+      isSubmittingRef.current = false;
+    });
   };
 
   return {
