@@ -1,7 +1,7 @@
 export const strings = {
   title: 'Licenses',
   introduction:
-    'Stillscope is built with these libraries. The source code of each package is on npmjs.com under its name.',
+    'Stillscope is built with these libraries. The source code of each package is published on npm under its name.',
   packagesSection: 'Packages',
   nativeSection: 'Native libraries',
 };

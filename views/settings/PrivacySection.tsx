@@ -26,7 +26,11 @@ export const PrivacySection = () => {
     <RowGroup title={strings.privacySection}>
       <SwitchRow
         label={strings.statistics}
-        description={strings.statisticsDescription}
+        description={
+          trackingStatus === 'granted'
+            ? strings.trackedStatisticsDescription
+            : strings.statisticsDescription
+        }
         value={analyticsEnabled}
         onChange={isEnabled => dispatch(setAnalyticsEnabled(isEnabled))}
       />

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {AppText} from '../../components/AppText';
+import {BottomBar} from '../../components/BottomBar';
 import {Card} from '../../components/Card';
 import {ErrorText} from '../../components/ErrorText';
 import {LinkRow} from '../../components/forms/LinkRow';
@@ -33,13 +34,7 @@ export const SettingsScreen = () => {
   return (
     <>
       <ScrollingPage>
-        {status === 'readFailed' || status === 'writeFailed' ? (
-          <Card>
-            <ErrorText message={strings[status]} />
-          </Card>
-        ) : (
-          <OnDeviceCard />
-        )}
+        <OnDeviceCard />
         <RowGroup>
           <Row label={strings.appearance}>
             <SegmentedPicker
@@ -69,6 +64,13 @@ export const SettingsScreen = () => {
           </Row>
         </RowGroup>
       </ScrollingPage>
+      {(status === 'readFailed' || status === 'writeFailed') && (
+        <BottomBar>
+          <Card>
+            <ErrorText message={strings[status]} />
+          </Card>
+        </BottomBar>
+      )}
       {/* Outside the scroll view, which would take a sheet's first tap to dismiss the keyboard. */}
       {sheet === 'historyLimit' && <HistoryLimitSheet onClose={closeSheet} />}
       {sheet === 'deleteAll' && <DeleteAllSheet onClose={closeSheet} />}

@@ -10,9 +10,9 @@ export const strings = {
   onDeviceMessage:
     'Stillscope analyzes everything on the device. No photo, text or metadata is ever uploaded.',
   readFailed:
-    "Couldn't read your saved settings, so changes here won't be saved. Close Stillscope and open it again.",
+    "Couldn't read your saved settings, so changes here won't be saved. Restart Stillscope.",
   writeFailed:
-    "Couldn't save your settings, so they last only until Stillscope closes. Free up some storage and change them again.",
+    "Couldn't save your settings. Free up some storage and try again.",
   appearance: 'Appearance',
   appearances: {auto: 'Auto', light: 'Light', dark: 'Dark'} satisfies Record<
     Appearance,
@@ -21,6 +21,8 @@ export const strings = {
   privacySection: 'Privacy',
   statistics: 'Anonymous usage statistics',
   statisticsDescription: 'Never includes anything from your photos',
+  trackedStatisticsDescription:
+    'Not anonymous while tracking is allowed. Never includes anything from your photos.',
   tracking: 'Tracking permission',
   trackingStatuses: {
     unknown: 'Not asked',

@@ -1,0 +1,41 @@
+import {
+  analyzePhoto,
+  pressRole,
+  pressTopBarButton,
+  renderApp,
+} from '../render-app';
+
+const toggleStatistics = async () => {
+  await pressTopBarButton('settings');
+  await pressRole('switch', 'Anonymous usage statistics');
+  await pressTopBarButton('back');
+};
+
+it('hands the analytics client no event while statistics are off', async () => {
+  const {services} = await renderApp();
+
+  await analyzePhoto(services);
+
+  expect(services.analyticsClient.events).toEqual([]);
+});
+
+it('hands it an event once the user has turned statistics on', async () => {
+  const {services} = await renderApp();
+  await toggleStatistics();
+
+  await analyzePhoto(services);
+
+  expect(services.analyticsClient.events).toMatchObject([
+    {event: 'analysisFinished'},
+  ]);
+});
+
+it('hands it no event after the user has turned statistics off again', async () => {
+  const {services} = await renderApp();
+  await toggleStatistics();
+  await toggleStatistics();
+
+  await analyzePhoto(services);
+
+  expect(services.analyticsClient.events).toEqual([]);
+});
