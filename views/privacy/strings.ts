@@ -16,7 +16,7 @@ export const strings = {
   storage: {
     title: 'What Stillscope stores',
     paragraphs: [
-      "Each analysis keeps a copy of the photo with its metadata, two smaller copies and the report in the app's private storage. They are left out of cloud backups and transfers to a new phone.",
+      "Each analysis keeps a copy of the photo with its metadata, two smaller copies and the report in the app's private storage. Stillscope tells the system to leave them out of cloud backups and transfers to a new phone. Exported files stay in the app's cache until its next launch.",
       'Deleting an analysis removes all of these, and so does uninstalling the app. A photo that you take in Stillscope exists nowhere else until you export it.',
     ],
   },
@@ -37,7 +37,7 @@ export const strings = {
     title: 'Usage statistics',
     paragraphs: [
       'Statistics are off until you turn them on in Settings. They record that an analysis or export finished, how long it took, the file format, whether the photo came from the camera or the library, how many steps failed, why a file was refused, which filter you applied, and whether you shared or saved.',
-      'Each record carries a random ID that Stillscope created on first launch, and no picture, text, label, file name or location. Records are never stored on your phone, and turning statistics off discards any that are unsent.',
+      'Each record carries a random ID that Stillscope created on first launch, and no picture, text, label, file name or location. Records are never saved on your phone, and turning statistics off discards any that are unsent.',
       statisticsDestination,
     ],
   },
