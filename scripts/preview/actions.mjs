@@ -4,8 +4,20 @@ import {readFileSync} from 'node:fs';
 export const getScreen = (page, name) =>
   page.getByRole('main', {name, exact: true});
 
-export const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
+/** scope is a page or a locator. */
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', {name, exact: true}).click();
+
+export const selectTab = (page, name) => page.getByRole('tab', {name}).click();
+
+export const swipeLeft = async locator => {
+  const {mouse} = locator.page();
+  await locator.hover();
+  const {x, y, height} = await locator.boundingBox();
+  await mouse.down();
+  await mouse.move(x, y + height / 2, {steps: 10});
+  await mouse.up();
+};
 
 /** Replaces top-level keys of the configuration in dev/stand-ins/config.ts. */
 export const configureStandIns = (page, changes) =>
