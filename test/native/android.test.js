@@ -35,6 +35,14 @@ const listMergedPermissions = () => {
   return [...new Set(names)].sort();
 };
 
+describe('the app module', () => {
+  it('packages the Hermes engine', () => {
+    expect(readFileSync('android/app/build.gradle', 'utf8')).toMatch(
+      /^\s*implementation\("com.facebook.react:hermes-android"\)$/m,
+    );
+  });
+});
+
 describe('Android permissions', () => {
   it('are only those that the app uses, including what libraries add', () => {
     expect(listMergedPermissions()).toEqual([
