@@ -2,54 +2,65 @@ import {runRowBatches} from '../batching';
 import {getScaledSize} from './scaledSize';
 import type {LumaPlane} from './types';
 
-// Along each axis, a source pixel is targetLength units long and a target pixel
-// is sourceLength units long. Every overlap is then an integer, so the sums are
-// exact for any ratio.
+// Lengths are scaled so that a source pixel measures target.width ×
+// target.height and a target pixel source.width × source.height. Every overlap
+// is then an integer, and the sums are exact for any ratio.
 
-/** Adds source row y, times rowWeight, to the sum of each target column. */
-const accumulateRow = (
-  {width, values}: LumaPlane,
-  y: number,
-  rowWeight: number,
-  sums: Float64Array,
+/** Returns the source rows under a target row, and the outer two's overlaps. */
+const findSourceRows = (
+  targetY: number,
+  sourceHeight: number,
+  targetHeight: number,
 ) => {
-  const targetWidth = sums.length;
-  let index = y * width;
-  let value = 0;
-  // The length by which the last pixel read extends into the next column.
-  let excessLength = 0;
-
-  for (let x = 0; x < targetWidth; x++) {
-    let sum = value * excessLength;
-    excessLength -= width;
-    while (excessLength < 0) {
-      value = values[index++];
-      sum += value * targetWidth;
-      excessLength += targetWidth;
-    }
-    sums[x] += (sum - value * excessLength) * rowWeight;
-  }
+  const top = targetY * sourceHeight;
+  const bottom = top + sourceHeight;
+  const firstRow = Math.floor(top / targetHeight);
+  const lastRow = Math.ceil(bottom / targetHeight) - 1;
+  return {
+    firstRow,
+    lastRow,
+    firstOverlap: (firstRow + 1) * targetHeight - top,
+    lastOverlap: lastRow > firstRow ? bottom - lastRow * targetHeight : 0,
+  };
 };
 
-const writeTargetRow = (
-  source: LumaPlane,
-  {width, height, values}: LumaPlane,
-  targetY: number,
-) => {
-  const sums = new Float64Array(width);
-  const top = targetY * source.height;
-  const bottom = top + source.height;
-  for (let y = Math.floor(top / height); y * height < bottom; y++) {
-    const overlap =
-      Math.min(bottom, (y + 1) * height) - Math.max(top, y * height);
-    accumulateRow(source, y, overlap, sums);
-  }
+// Stores are the slowest operation on Hermes, so both axes are summed in one
+// pass, without an intermediate row.
+const writeTargetRow = (source: LumaPlane, target: LumaPlane, y: number) => {
+  const {width: sourceWidth, height: sourceHeight, values} = source;
+  const {width, height, values: targetValues} = target;
+  const {firstRow, lastRow, firstOverlap, lastOverlap} = findSourceRows(
+    y,
+    sourceHeight,
+    height,
+  );
+  const area = sourceWidth * sourceHeight;
+  const endIndex = (y + 1) * width;
+  let top = firstRow * sourceWidth;
+  let bottom = lastRow * sourceWidth;
+  let columnSum = 0;
+  // How far the last column read extends into the next target pixel.
+  let excessLength = 0;
 
-  const area = source.width * source.height;
-  const rowOffset = targetY * width;
-  for (let x = 0; x < width; x++) {
+  for (let index = y * width; index < endIndex; index++) {
+    let sum = columnSum * excessLength;
+    excessLength -= sourceWidth;
+    while (excessLength < 0) {
+      columnSum = values[top] * firstOverlap + values[bottom] * lastOverlap;
+      for (
+        let inner = top + sourceWidth;
+        inner < bottom;
+        inner += sourceWidth
+      ) {
+        columnSum += values[inner] * height;
+      }
+      sum += columnSum * width;
+      excessLength += width;
+      top++;
+      bottom++;
+    }
     // The store truncates, so adding 0.5 rounds half up.
-    values[rowOffset + x] = sums[x] / area + 0.5;
+    targetValues[index] = (sum - columnSum * excessLength) / area + 0.5;
   }
 };
 

@@ -15,7 +15,6 @@ export const LEVEL_COUNT = 256;
 // With 22 fraction bits and weights rounded up, the fixed-point luma equals the
 // exact luma, rounded half up, for every 8-bit color. Floating point doesn't.
 const FRACTION_BITS = 22;
-const FIXED_POINT_HALF = 1 << (FRACTION_BITS - 1);
 const FIXED_POINT_WEIGHTS = LUMA_WEIGHTS.map(weight =>
   Math.ceil(weight * 2 ** FRACTION_BITS),
 );
@@ -39,7 +38,7 @@ const buildHistogram = (buffers: ScanBuffers): Histogram => ({
 });
 
 // Element accesses and calls dominate on Hermes, so the loop reads each pixel
-// as one word and calls nothing.
+// as one word, calls nothing and uses only local variables.
 const scanRows = (
   {width, data}: PixelBuffer,
   rows: IndexRange,
@@ -47,6 +46,8 @@ const scanRows = (
 ) => {
   const words = getPixelWords(data);
   const [redWeight, greenWeight, blueWeight] = FIXED_POINT_WEIGHTS;
+  const fractionBits = FRACTION_BITS;
+  const half = 1 << (fractionBits - 1);
   const endIndex = rows.end * width;
 
   for (let index = rows.start * width; index < endIndex; index++) {
@@ -56,7 +57,7 @@ const scanRows = (
     const blue = (word >> 16) & 0xff;
     const weightedSum =
       red * redWeight + green * greenWeight + blue * blueWeight;
-    const luma = (weightedSum + FIXED_POINT_HALF) >> FRACTION_BITS;
+    const luma = (weightedSum + half) >> fractionBits;
     redBins[red]++;
     greenBins[green]++;
     blueBins[blue]++;
