@@ -3,7 +3,10 @@ import {mockNativeComponents} from 'react-native-navigation/Mock';
 import {createNavigatorFactory} from './createNavigatorFactory';
 
 beforeEach(() => mockNativeComponents());
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 it('starts a command only after the previous transition has ended', async () => {
   const events = [];
@@ -34,3 +37,22 @@ it('runs the next command after one has failed', async () => {
 
   expect(pop).toHaveBeenCalledWith('1');
 });
+
+it.each([
+  [2999, 0],
+  [3000, 1],
+])(
+  '%i ms after a command that never settles, has started %i further commands',
+  async (elapsedMs, expectedCount) => {
+    jest.useFakeTimers();
+    jest.spyOn(Navigation, 'push').mockReturnValue(new Promise(() => {}));
+    const pop = jest.spyOn(Navigation, 'pop').mockResolvedValue('1');
+    const navigator = createNavigatorFactory()('1', 'Settings');
+    navigator.openScreen({name: 'Privacy'});
+    navigator.closeScreen();
+
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(pop).toHaveBeenCalledTimes(expectedCount);
+  },
+);

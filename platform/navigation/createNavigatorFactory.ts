@@ -5,6 +5,7 @@ import type {
   ScreenName,
 } from '../../services/Navigator';
 import {SCREENS} from '../../views/screens';
+import {createCommandQueue} from './commandQueue';
 import {buildScreenLayout, buildStackLayout, MAIN_STACK_ID} from './layouts';
 
 const HARDWARE_BACK_BUTTON_ID = 'RNN.hardwareBackButton';
@@ -15,6 +16,7 @@ type CreateNavigator = (componentId: string, name: ScreenName) => Navigator;
 
 export const createNavigatorFactory = (): CreateNavigator => {
   const events = Navigation.events();
+  const enqueueCommand = createCommandQueue();
 
   const visibilityListeners = new Set<() => void>();
   const visibleComponentIds = new Set<string>();
@@ -26,14 +28,6 @@ export const createNavigatorFactory = (): CreateNavigator => {
     visibleComponentIds.delete(componentId);
     visibilityListeners.forEach(listener => listener());
   });
-
-  // UIKit drops a command that arrives during a transition, as when a file is
-  // refused while Analyzing is still sliding in.
-  let lastCommand: Promise<unknown> = Promise.resolve();
-  const enqueueCommand = async (command: () => Promise<unknown>) => {
-    lastCommand = lastCommand.then(command, command);
-    await lastCommand;
-  };
 
   return (componentId, name) => ({
     openScreen: route =>
