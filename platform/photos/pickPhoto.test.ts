@@ -101,6 +101,22 @@ it('rejects with pickerFailed if iOS could not load the photo', async () => {
   await expect(pickPhoto()).rejects.toMatchObject({code: 'pickerFailed'});
 });
 
+describe('a failure on iOS', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('is not reported while the picker is still closing', async () => {
+    simulatePicker('ios');
+    setResponse(() => ({errorCode: 'others'}));
+    const onRejected = jest.fn();
+    pickPhoto().catch(onRejected);
+
+    await jest.advanceTimersByTimeAsync(599);
+
+    expect(onRejected).not.toHaveBeenCalled();
+  });
+});
+
 describe("Android's cache", () => {
   beforeEach(() => simulatePicker('android'));
 

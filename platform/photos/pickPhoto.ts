@@ -6,6 +6,8 @@ import {getFileSize} from '../files/fileOperations';
 import {convertUriToPath} from '../files/fileUri';
 import {runPicker} from './runPicker';
 
+const IOS_DISMISSAL_DURATION_MS = 600;
+
 /**
  * The library ignores write errors. On iOS the copy is then missing. Android
  * writes the photo twice, so a full disk leaves copies that are empty or differ
@@ -23,7 +25,7 @@ const assertCopyIsComplete = async (uri: string, copyPaths: string[]) => {
   }
 };
 
-export const pickPhoto = () =>
+const openPhotoPicker = () =>
   runPicker(async listCreatedPaths => {
     // Any other mode or quality, or a size limit, re-encodes and drops metadata.
     const response = await launchImageLibrary({
@@ -44,3 +46,18 @@ export const pickPhoto = () =>
     await assertCopyIsComplete(uri, await listCreatedPaths());
     return {uri, mayHideLocation: Platform.OS === 'android'};
   });
+
+export const pickPhoto = async () => {
+  try {
+    return await openPhotoPicker();
+  } catch (error) {
+    // On iOS the library responds while its picker is still closing, and UIKit
+    // would refuse to present the sheet that explains the failure.
+    if (Platform.OS === 'ios') {
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, IOS_DISMISSAL_DURATION_MS),
+      );
+    }
+    throw error;
+  }
+};
