@@ -4,10 +4,15 @@ import {CopyTarget} from './CopyTarget';
 import {Row} from './forms/Row';
 import {commonStrings} from './strings';
 
+// A tap still copies the whole value.
+const MAX_LINE_COUNT = 8;
+
 export const PropertyRow = ({label, value}: Property) => (
   <CopyTarget label={label} value={value}>
     <Row label={label} labelColor="textSecondary">
-      <AppText color={value === null ? 'textSecondary' : 'textPrimary'}>
+      <AppText
+        numberOfLines={MAX_LINE_COUNT}
+        color={value === null ? 'textSecondary' : 'textPrimary'}>
         {value ?? commonStrings.notAvailable}
       </AppText>
     </Row>

@@ -19,6 +19,7 @@ import {BottomBar} from './BottomBar';
 import type {ButtonProps} from './Button';
 import {ButtonRow} from './ButtonRow';
 import {commonStrings} from './strings';
+import {useIsDoubleTapOver} from './useIsDoubleTapOver';
 
 export interface SheetProps {
   title: string;
@@ -44,6 +45,14 @@ export const Sheet = ({
   onDismiss,
 }: SheetProps) => {
   const styles = useThemedStyles(createStyles);
+  // A destructive button can appear under the button that opened the sheet.
+  const isDoubleTapOver = useIsDoubleTapOver();
+  const guardedButtons = buttons.map(button =>
+    button.variant === 'destructive' && !isDoubleTapOver
+      ? {...button, isDisabled: true}
+      : button,
+  );
+
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({opacity: progress.value}));
   const panelStyle = useAnimatedStyle(() => ({
@@ -79,7 +88,7 @@ export const Sheet = ({
             {children}
           </ScrollView>
           <BottomBar>
-            <ButtonRow buttons={buttons} />
+            <ButtonRow buttons={guardedButtons} />
           </BottomBar>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -24,13 +24,10 @@ export const reportsSlice = createSlice({
   reducers: {
     retainReport(state, {payload: id}: PayloadAction<string>) {
       const entry = state[id];
-      if (!entry) {
-        state[id] = {openCount: 1, hasLoadFailed: false};
-      } else if (entry.hasLoadFailed) {
-        // Try again comes from a screen that is already counted.
-        entry.hasLoadFailed = false;
-      } else {
+      if (entry) {
         entry.openCount += 1;
+      } else {
+        state[id] = {openCount: 1, hasLoadFailed: false};
       }
     },
     releaseReport(state, {payload: id}: PayloadAction<string>) {

@@ -53,6 +53,10 @@ export const settingsSlice = createSlice({
       state.values.trackingStatus = TRACKING_STATUSES[payload];
       state.isTrackingAvailable = payload !== 'unavailable';
     },
+    /** Allows writes after a failed read. */
+    discardStoredSettings(state) {
+      state.status = 'ready';
+    },
     setWriteSucceeded(state, {payload}: PayloadAction<boolean>) {
       state.status = payload ? 'ready' : 'writeFailed';
     },
@@ -63,8 +67,12 @@ export const settingsSlice = createSlice({
     }),
 });
 
-export const {setTrackingPermission, setWriteSucceeded, updateSettings} =
-  settingsSlice.actions;
+export const {
+  discardStoredSettings,
+  setTrackingPermission,
+  setWriteSucceeded,
+  updateSettings,
+} = settingsSlice.actions;
 
 export const setAppearance = (appearance: Appearance) =>
   updateSettings({appearance});

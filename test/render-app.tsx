@@ -49,12 +49,14 @@ export const findRole = (role, name) =>
 
 export const findText = text => waitUntil(() => getScreen().getByText(text));
 
-/** Presses the last match, which is in the open sheet if there is one. */
+/** Presses the last match, which is in the open sheet if there is one, once it is enabled. */
 export const pressRole = async (role, name) => {
-  const elements = await waitUntil(() =>
-    getScreen().getAllByRole(role, {name}),
-  );
-  await fireEventAsync.press(elements.at(-1));
+  const element = await waitUntil(() => {
+    const match = getScreen().getAllByRole(role, {name}).at(-1);
+    expect(match).toBeEnabled();
+    return match;
+  });
+  await fireEventAsync.press(element);
 };
 
 export const pressButton = name => pressRole('button', name);

@@ -1,15 +1,18 @@
 import {type PropsWithChildren, useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 import {ToastProvider} from '../components/ToastProvider';
 import {ignoreRepeatedCommands} from '../helpers/ignoreRepeatedCommands';
 import {NavigatorContext} from '../helpers/navigation';
 import {ServicesContext} from '../helpers/services';
-import {useThemeColors} from '../helpers/useThemeColors';
+import {DARK_COLORS, LIGHT_COLORS} from '../helpers/theme';
+import {ThemeContext} from '../helpers/useThemeColors';
 import type {Navigator} from '../services/Navigator';
 import type {Services} from '../services/Services';
 import type {AppStore} from '../store/createStore';
+import {useAppSelector} from '../store/hooks';
+import {selectAppearance} from '../store/settings';
 
 interface ScreenProvidersProps extends PropsWithChildren {
   services: Services;
@@ -19,11 +22,18 @@ interface ScreenProvidersProps extends PropsWithChildren {
 }
 
 const ScreenRoot = ({children}: PropsWithChildren) => {
-  const backgroundColor = useThemeColors().background;
+  const setting = useAppSelector(selectAppearance);
+  const systemAppearance = useColorScheme();
+  const appearance = setting === 'auto' ? systemAppearance : setting;
+  const colors = appearance === 'light' ? LIGHT_COLORS : DARK_COLORS;
+
   return (
-    <GestureHandlerRootView style={[styles.root, {backgroundColor}]}>
-      <ToastProvider>{children}</ToastProvider>
-    </GestureHandlerRootView>
+    <ThemeContext value={colors}>
+      <GestureHandlerRootView
+        style={[styles.root, {backgroundColor: colors.background}]}>
+        <ToastProvider>{children}</ToastProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 };
 

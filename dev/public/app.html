@@ -16,6 +16,9 @@
         background: #000;
         user-select: none;
       }
+      input {
+        outline: none;
+      }
       #root {
         position: fixed;
         inset: 0;

@@ -32,6 +32,8 @@ interface StandInConfig {
   cameraStatus?: CameraStatus;
   /** A picture that replaces the webcam. */
   cameraImageUrl?: string;
+  /** The system's text size. It applies after a reload. */
+  fontScale?: number;
 }
 
 const STORAGE_KEY = 'standInConfig';

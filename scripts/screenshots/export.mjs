@@ -47,5 +47,6 @@ export const captureExportStates = async context => {
     'imageRenderer.renderImage': {errorCode: 'lowStorage'},
   });
   await pressButton(page, 'Share');
+  await page.getByText('Saved to Photos').waitFor({state: 'hidden'});
   await captureState('export-failed');
 };

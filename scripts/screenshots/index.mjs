@@ -14,7 +14,8 @@ import {SCENE_DETECTIONS} from './results.mjs';
 import {captureSettingsStates} from './settings.mjs';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
-const ANIMATION_WAIT_MS = 500;
+// Frames instead of milliseconds, so that a busy machine waits longer.
+const ANIMATION_FRAME_COUNT = 30;
 const FLOWS = {
   main: {runSteps: captureMainScreens},
   small: {
@@ -42,6 +43,13 @@ const {values: options} = parseArgs({
   },
 });
 
+/** Runs in the page. */
+const waitForFrames = async frameCount => {
+  for (let index = 0; index < frameCount; index++) {
+    await new Promise(requestAnimationFrame);
+  }
+};
+
 const runFlow = async (
   preview,
   {runSteps, suffix = '', viewport, fontScale},
@@ -53,7 +61,7 @@ const runFlow = async (
 
   const captureTheme = async (name, theme) => {
     const path = `${OUTPUT_DIRECTORY}/${name}${suffix}-${theme}.png`;
-    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await page.evaluate(waitForFrames, ANIMATION_FRAME_COUNT);
     await page.screenshot({path});
     console.log(path);
   };

@@ -13,11 +13,13 @@ interface ExportRequest {
   analysisId: string;
   options: ExportOptions;
   destination: ExportDestination;
+  /** Aborting it during the build discards the files instead of delivering them. */
+  signal?: AbortSignal;
 }
 
 /** Runs an export as the current job. A repeat while it builds does nothing. */
 export const exportAnalysis =
-  ({analysisId, options, destination}: ExportRequest): FallibleThunk =>
+  ({analysisId, options, destination, signal}: ExportRequest): FallibleThunk =>
   async (dispatch, getState, {runExclusive, services}) => {
     const analysis = selectAnalysis(getState(), analysisId);
     if (!analysis) {
@@ -43,6 +45,9 @@ export const exportAnalysis =
         outputDirectoryUri,
         onStageChange: stage => dispatch(updateExportJob({analysisId, stage})),
       });
+      if (signal?.aborted) {
+        throw new Error(`Export of ${analysisId} was cancelled`);
+      }
       return [imageUri, ...reportUris];
     };
     // A share is done when its sheet opens, since the sheet's result is unreliable.

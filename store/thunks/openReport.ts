@@ -1,25 +1,11 @@
-import {readReport} from '../../storage/reports';
-import {selectAnalysis} from '../history';
-import {retainReport, selectReport, setLoadedReport} from '../reports';
+import {retainReport} from '../reports';
 import type {FallibleThunk} from '../types';
+import {loadReport} from './loadReport';
 
-/**
- * Loads a report and keeps it current until closeReport. Calling it again after
- * a failure retries the load, and needs no second closeReport.
- */
+/** Loads a report and keeps it current until the matching closeReport. */
 export const openReport =
   (id: string): FallibleThunk =>
-  (dispatch, getState, {runExclusive, services: {keyValueStore}}) => {
+  dispatch => {
     dispatch(retainReport(id));
-    return runExclusive(async () => {
-      if (selectReport(getState(), id)) {
-        return null;
-      }
-      const analysis = selectAnalysis(getState(), id);
-      const report =
-        analysis &&
-        (await readReport(keyValueStore, analysis).catch(() => undefined));
-      dispatch(setLoadedReport({id, report}));
-      return report ? null : 'storageFailed';
-    });
+    return dispatch(loadReport(id));
   };

@@ -1,5 +1,10 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,7 +14,7 @@ import type {Step, StepStatus} from '../../analysis/types';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/icons/Icon';
 import {Spinner} from '../../components/icons/Spinner';
-import {MIN_HEIGHT, SPACING, TIMING} from '../../helpers/theme';
+import {SPACING, TIMING} from '../../helpers/theme';
 import {useThemeColors} from '../../helpers/useThemeColors';
 import {strings} from './strings';
 
@@ -18,6 +23,8 @@ interface StepRowProps {
   status: StepStatus;
 }
 
+// A shorter window needs compact rows to show all six steps.
+const MIN_REGULAR_WINDOW_HEIGHT = 650;
 const ICON_SIZE = 20;
 const STATUS_ICONS = {
   pending: {name: 'clock-circle', colorRole: 'textSecondary'},
@@ -46,6 +53,7 @@ const StatusIcon = ({status}: {status: keyof typeof STATUS_ICONS}) => {
 
 export const StepRow = ({step, status}: StepRowProps) => {
   const label = `${strings.steps[step]}, ${strings.statuses[status]}`;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const hasEnded = status === 'done' || status === 'failed';
 
   useEffect(() => {
@@ -55,7 +63,10 @@ export const StepRow = ({step, status}: StepRowProps) => {
   }, [hasEnded, label]);
 
   return (
-    <View accessible aria-label={label} style={styles.row}>
+    <View
+      accessible
+      aria-label={label}
+      style={[styles.row, isCompact && styles.compactRow]}>
       {status === 'running' ? (
         <Spinner size={ICON_SIZE} />
       ) : (
@@ -78,7 +89,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: MIN_HEIGHT.row,
+    minHeight: 46,
   },
+  compactRow: {minHeight: 36},
   name: {flex: 1},
 });

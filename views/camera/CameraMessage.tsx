@@ -5,9 +5,9 @@ import {StatusMessage} from '../../components/StatusMessage';
 import {commonStrings} from '../../components/strings';
 import {useServices} from '../../helpers/services';
 import {FIXED_COLORS, MIN_HEIGHT} from '../../helpers/theme';
+import {usePhotoImport} from '../../helpers/usePhotoImport';
 import {CameraTopBar} from './CameraTopBar';
 import {strings} from './strings';
-import {usePhotoImport} from './usePhotoImport';
 
 type MessageState = 'starting' | 'denied' | 'unavailable' | 'failed';
 

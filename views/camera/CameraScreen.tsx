@@ -1,7 +1,7 @@
 import {useReducer} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppearanceOverrideContext} from '../../helpers/appearanceOverride';
-import {FIXED_COLORS} from '../../helpers/theme';
+import {DARK_COLORS, FIXED_COLORS} from '../../helpers/theme';
+import {ThemeContext} from '../../helpers/useThemeColors';
 import {CameraMessage} from './CameraMessage';
 import {CameraSession} from './CameraSession';
 import {strings} from './strings';
@@ -25,11 +25,11 @@ const CameraContent = () => {
 };
 
 export const CameraScreen = () => (
-  <AppearanceOverrideContext value="dark">
+  <ThemeContext value={DARK_COLORS}>
     <View role="group" aria-label={strings.title} style={styles.screen}>
       <CameraContent />
     </View>
-  </AppearanceOverrideContext>
+  </ThemeContext>
 );
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useIsScreenVisible} from '../../helpers/navigation';
 import {useServices} from '../../helpers/services';
 import {useIsAppInForeground} from '../../helpers/useIsAppInForeground';
+import {usePhotoImport} from '../../helpers/usePhotoImport';
 import type {
   CameraPosition,
   CameraStatus,
@@ -15,7 +16,6 @@ import {ShutterBar} from './ShutterBar';
 import {ShutterButton} from './ShutterButton';
 import {strings} from './strings';
 import {useCapture} from './useCapture';
-import {usePhotoImport} from './usePhotoImport';
 
 interface CameraSessionProps {
   onRestart(): void;

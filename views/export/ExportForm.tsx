@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {getFilterSelection} from '../../analysis/filterSelection';
 import type {Analysis} from '../../analysis/types';
 import {BottomBar} from '../../components/BottomBar';
@@ -15,12 +15,8 @@ interface ExportFormProps {
   analysis: Analysis;
 }
 
-// On a narrower phone, the buttons fit side by side only without icons.
-const MIN_WIDTH_FOR_ICONS = 375;
-
 export const ExportForm = ({analysis}: ExportFormProps) => {
   const form = useExportForm(analysis);
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <>
@@ -39,13 +35,13 @@ export const ExportForm = ({analysis}: ExportFormProps) => {
           buttons={[
             {
               label: strings.saveToPhotos,
-              icon: hasIcons ? 'download' : undefined,
+              icon: 'download',
               isDisabled: form.isExporting,
               onPress: () => form.startExport('photos'),
             },
             {
               label: strings.share,
-              icon: hasIcons ? 'upload' : undefined,
+              icon: 'upload',
               variant: 'primary',
               isDisabled: form.isExporting,
               onPress: () => form.startExport('share'),

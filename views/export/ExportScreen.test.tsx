@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {act, fireEvent} from '@testing-library/react-native';
+import {selectExportJob} from '../../store/exportJob';
 import {changeAppState} from '../../test/app-state';
 import {decodePixels, encodePng} from '../../test/fixtures/images';
 import {createCameraJpeg} from '../../test/fixtures/metadata';
@@ -145,6 +146,22 @@ describe('building', () => {
     await pressRole('switch', 'Strip GPS');
 
     expect(await findRole('switch', 'Strip GPS')).toBeChecked();
+  });
+
+  it('shares nothing once the screen is closed', async () => {
+    const {services, store} = await renderReport();
+    services.analyzer.setBehavior('downscale', 'hang');
+    await pressButton('Export');
+    await pressButton('Share');
+    await findText('Building the report');
+
+    await pressTopBarButton('close');
+    services.analyzer.releaseCalls('downscale');
+    await waitUntil(() =>
+      expect(selectExportJob(store.getState()).state).not.toBe('building'),
+    );
+
+    expect(services.shareSheet.shareFiles).not.toHaveBeenCalled();
   });
 
   it('reports no success for the second tap of a double tap', async () => {

@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {Analysis} from '../../analysis/types';
 import {getDefaultExportOptions} from '../../export/defaultOptions';
 import type {ExportOptions} from '../../export/types';
@@ -20,13 +20,22 @@ export const useExportForm = (analysis: Analysis) => {
   const destinationRef = useRef<ExportDestination>('share');
   const isSubmittingRef = useRef(false);
 
+  // A closed screen can show neither a share sheet nor an error.
+  const [closeController] = useState(() => new AbortController());
+  useEffect(() => () => closeController.abort(), [closeController]);
+
   const formik = useFormik<ExportOptions>({
     initialValues: getDefaultExportOptions(analysis),
     validateOnChange: false,
     onSubmit: async options => {
       const destination = destinationRef.current;
       const nextErrorCode = await dispatch(
-        exportAnalysis({analysisId: analysis.id, options, destination}),
+        exportAnalysis({
+          analysisId: analysis.id,
+          options,
+          destination,
+          signal: closeController.signal,
+        }),
       );
       setErrorCode(nextErrorCode);
       if (!nextErrorCode) {

@@ -35,9 +35,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xl,
-    padding: SPACING.lg,
+    paddingVertical: SPACING.lg,
   },
-  texts: {gap: SPACING.md, alignSelf: 'stretch'},
+  texts: {gap: SPACING.md, maxWidth: 326},
   text: {textAlign: 'center'},
   privacy: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
 });

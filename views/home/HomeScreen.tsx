@@ -7,7 +7,7 @@ import {
   useNavigationButton,
   useNavigator,
 } from '../../helpers/navigation';
-import {useAnalyzePickedPhoto} from '../../helpers/useAnalyzePickedPhoto';
+import {usePhotoImport} from '../../helpers/usePhotoImport';
 import {History} from './History';
 import {NoticeSheet} from './NoticeSheet';
 import {strings} from './strings';
@@ -15,7 +15,7 @@ import {strings} from './strings';
 export const HomeScreen = () => {
   const {openScreen} = useNavigator();
   const isVisible = useIsScreenVisible();
-  const analyzeLibraryPhoto = useAnalyzePickedPhoto('library', openScreen);
+  const {importFromLibrary} = usePhotoImport({isHome: true});
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
 
   useNavigationButton('settings', () => openScreen({name: 'Settings'}));
@@ -30,7 +30,7 @@ export const HomeScreen = () => {
               label: strings.photoLibrary,
               icon: 'picture',
               variant: 'primary',
-              onPress: analyzeLibraryPhoto,
+              onPress: importFromLibrary,
             },
             {
               label: strings.camera,

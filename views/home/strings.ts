@@ -97,7 +97,7 @@ export const strings = {
     section: "Can't be opened",
     damaged: {
       title: 'Unreadable analysis',
-      message: 'Its saved data is damaged. Tap to delete it.',
+      message: 'Its data is damaged. Tap to delete.',
     },
     newerVersion: {
       title: 'Saved by a newer version',

@@ -3,7 +3,7 @@ import {commonStrings} from '../../components/strings';
 import type {AnalysisScreenProps} from '../../services/Navigator';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectReportLoadFailed} from '../../store/reports';
-import {openReport} from '../../store/thunks/openReport';
+import {loadReport} from '../../store/thunks/loadReport';
 import {strings} from './strings';
 
 export const ReportLoadStatus = ({analysisId}: AnalysisScreenProps) => {
@@ -22,7 +22,7 @@ export const ReportLoadStatus = ({analysisId}: AnalysisScreenProps) => {
       button={{
         label: commonStrings.tryAgain,
         icon: 'reload',
-        onPress: () => dispatch(openReport(analysisId)),
+        onPress: () => dispatch(loadReport(analysisId)),
       }}
     />
   );

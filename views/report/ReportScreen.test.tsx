@@ -1,4 +1,4 @@
-import {act} from '@testing-library/react-native';
+import {act, fireEvent} from '@testing-library/react-native';
 import {selectAnalyses} from '../../store/history';
 import {applyFilter} from '../../store/thunks/applyFilter';
 import {createCameraJpeg} from '../../test/fixtures/metadata';
@@ -29,6 +29,16 @@ it('returns to Home after Delete', async () => {
   await pressButton('Delete');
 
   expect(await findText('Analyze your first photo')).toBeVisible();
+});
+
+it('deletes nothing on a double tap of Delete', async () => {
+  await renderReport();
+
+  fireEvent.press(getScreen().getByRole('button', {name: 'Delete'}));
+
+  expect(
+    getScreen().getAllByRole('button', {name: 'Delete'}).at(-1),
+  ).toBeDisabled();
 });
 
 it('loads on Try again after a failed read', async () => {

@@ -47,8 +47,7 @@ export const strings = {
     kinds: {object: 'Object', scene: 'Scene'},
     empty: {
       title: 'No objects found',
-      message:
-        'Nothing was recognized with enough confidence. A closer or brighter shot may help.',
+      message: 'A closer or brighter shot may help.',
     },
   },
   highlightHint: 'Highlights it on the photo',
@@ -109,10 +108,10 @@ export const strings = {
   privacy: {
     titles: {
       location: 'This photo shows where it was taken',
-      hiddenLocation: 'The original may show where it was taken',
+      hiddenLocation: 'The original may have a location',
       unreadable: 'No location in the readable metadata',
-      details: "No location in this photo's metadata",
-      none: "Nothing personal in this photo's metadata",
+      details: 'No location tags in this photo',
+      none: 'No personal metadata in this photo',
     },
     disclosures: {
       position: 'a GPS position',

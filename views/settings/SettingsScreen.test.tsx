@@ -112,6 +112,17 @@ it('reports settings that could not be read', async () => {
   expect(await findRole('alert', /Couldn't read your saved/)).toBeOnTheScreen();
 });
 
+it('saves changes again after damaged settings are reset', async () => {
+  services.keyValueStore.entries.set('persist:settings', '{');
+  await renderSettings(services);
+  await pressButton('Reset settings');
+  await pressRole('switch', STATISTICS);
+
+  await renderSettings(services);
+
+  expect(await findRole('switch', STATISTICS)).toBeChecked();
+});
+
 it('reports a change that could not be saved', async () => {
   await renderSettings(services);
   rejectCalls(services.keyValueStore, 'setItem');

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {BottomBar} from '../../components/BottomBar';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ErrorText} from '../../components/ErrorText';
 import {LinkRow} from '../../components/forms/LinkRow';
@@ -16,6 +17,7 @@ import {
   selectSettingsStatus,
   setAppearance,
 } from '../../store/settings';
+import {resetSettings} from '../../store/thunks/resetSettings';
 import {DeleteAllSheet} from './DeleteAllSheet';
 import {HistoryLimitSheet} from './HistoryLimitSheet';
 import {HistorySection} from './HistorySection';
@@ -69,6 +71,12 @@ export const SettingsScreen = () => {
           <Card>
             <ErrorText message={strings[status]} />
           </Card>
+          {status === 'readFailed' && (
+            <Button
+              label={strings.reset}
+              onPress={() => dispatch(resetSettings())}
+            />
+          )}
         </BottomBar>
       )}
       {/* Outside the scroll view, which would take a sheet's first tap to dismiss the keyboard. */}

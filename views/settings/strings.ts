@@ -10,7 +10,8 @@ export const strings = {
   onDeviceMessage:
     'Stillscope analyzes everything on the device. No photo, text or metadata is ever uploaded.',
   readFailed:
-    "Couldn't read your saved settings, so changes here won't be saved. Restart Stillscope.",
+    "Couldn't read your saved settings, so changes here won't be saved. Restart Stillscope, or reset them.",
+  reset: 'Reset settings',
   writeFailed:
     "Couldn't save your settings. Free up some storage and try again.",
   appearance: 'Appearance',

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+import floor from 'lodash/floor';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getReadableTextColor} from '../../../analysis/color/contrast';
 import type {ColorSwatch} from '../../../analysis/color/types';
@@ -13,15 +15,20 @@ interface SwatchProps {
   swatch: ColorSwatch;
 }
 
-/** The window width, at the default text size, that fits three RGB values. */
-const THREE_COLUMN_MIN_WIDTH = 350;
+/** The window width that one RGB value needs at the default text size. */
+const MIN_WIDTH_PER_COLUMN = 116;
+const MAX_COLUMN_COUNT = 3;
 
 /** A tap copies the HEX. A long press, or a tap on the RGB itself, copies the RGB. */
 export const Swatch = ({swatch}: SwatchProps) => {
   const {divider} = useThemeColors();
   const {width, fontScale} = useWindowDimensions();
   const copyText = useCopyText();
-  const hasThreeColumns = width / fontScale >= THREE_COLUMN_MIN_WIDTH;
+  const columnCount = clamp(
+    Math.floor(width / (MIN_WIDTH_PER_COLUMN * fontScale)),
+    1,
+    MAX_COLUMN_COUNT,
+  );
   const share = formatPercent(swatch.share);
   const rgb = formatRgb(swatch);
 
@@ -29,7 +36,7 @@ export const Swatch = ({swatch}: SwatchProps) => {
     <Touchable
       label={`${swatch.hex}, RGB ${rgb}, ${share}`}
       accessibilityHint={strings.color.swatchHint}
-      style={[styles.cell, hasThreeColumns && styles.narrowCell]}
+      style={[styles.cell, {width: `${floor(100 / columnCount, 1)}%`}]}
       onPress={() => copyText(swatch.hex)}
       onLongPress={() => copyText(rgb)}>
       <View
@@ -55,8 +62,8 @@ export const Swatch = ({swatch}: SwatchProps) => {
 };
 
 const styles = StyleSheet.create({
-  cell: {width: '50%', paddingHorizontal: SPACING.xs},
-  narrowCell: {width: '33.3%'},
+  cell: {paddingHorizontal: SPACING.xs},
+
   color: {
     justifyContent: 'flex-end',
     minHeight: MIN_HEIGHT.row,

@@ -4,8 +4,10 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Icon, type IconName} from '../../../components/icons/Icon';
 import {type ColorRole, SPACING} from '../../../helpers/theme';
+import {usePhotoImport} from '../../../helpers/usePhotoImport';
 import {useThemeColors} from '../../../helpers/useThemeColors';
-import {AnalyzeOriginalButton} from './AnalyzeOriginalButton';
+import {LinkButton} from '../LinkButton';
+import {strings} from '../strings';
 import {CleanCopyButton} from './CleanCopyButton';
 import {buildPrivacySummary, type PrivacyLevel} from './privacySummary';
 
@@ -32,6 +34,7 @@ export const PrivacyCard = ({
   isLocationHidden,
 }: PrivacyCardProps) => {
   const colors = useThemeColors();
+  const {importFromFiles} = usePhotoImport();
   const {level, title, message} = buildPrivacySummary(
     disclosures,
     isLocationHidden,
@@ -48,7 +51,12 @@ export const PrivacyCard = ({
         <AppText variant="caption" color="textSecondary">
           {message}
         </AppText>
-        {isLocationHidden && <AnalyzeOriginalButton />}
+        {isLocationHidden && (
+          <LinkButton
+            label={strings.privacy.analyzeOriginal}
+            onPress={importFromFiles}
+          />
+        )}
         <CleanCopyButton analysisId={analysisId} />
       </View>
     </Card>

@@ -7,9 +7,11 @@ import {FIXED_COLORS, SPACING} from '../../../helpers/theme';
 
 interface ExposureCaptionProps {
   exif: ExifData | null;
+  /** For a photo that is narrower than the screen. */
+  isCentered: boolean;
 }
 
-export const ExposureCaption = ({exif}: ExposureCaptionProps) => {
+export const ExposureCaption = ({exif, isCentered}: ExposureCaptionProps) => {
   const {LinearGradient} = useServices();
   const summary = exif && formatExposureSummary(exif);
   if (!summary) {
@@ -26,7 +28,7 @@ export const ExposureCaption = ({exif}: ExposureCaptionProps) => {
       <AppText
         variant="captionStrong"
         maxFontSizeMultiplier={1.3}
-        style={styles.text}>
+        style={[styles.text, isCentered && styles.centeredText]}>
         {summary}
       </AppText>
     </View>
@@ -45,4 +47,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   text: {color: FIXED_COLORS.white},
+  centeredText: {textAlign: 'center'},
 });

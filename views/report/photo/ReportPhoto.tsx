@@ -79,7 +79,7 @@ export const ReportPhoto = ({
       {isColorTab && eyedropper.pickedColor ? (
         <PickedColor color={eyedropper.pickedColor} />
       ) : (
-        <ExposureCaption exif={report.exif} />
+        <ExposureCaption exif={report.exif} isCentered={layout.frame.x >= 1} />
       )}
       {regions.map(
         ({label, box}, index) =>

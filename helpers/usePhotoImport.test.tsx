@@ -1,11 +1,11 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {createStore} from '../../store/createStore';
-import {selectAnalyses} from '../../store/history';
-import {launchApp} from '../../store/thunks/launchApp';
-import {createCameraJpeg} from '../../test/fixtures/metadata';
-import {waitUntil} from '../../test/render-app';
-import {createServicesFake} from '../../test/services-fake';
-import {ScreenProviders} from '../ScreenProviders';
+import {createStore} from '../store/createStore';
+import {selectAnalyses} from '../store/history';
+import {launchApp} from '../store/thunks/launchApp';
+import {createCameraJpeg} from '../test/fixtures/metadata';
+import {waitUntil} from '../test/render-app';
+import {createServicesFake} from '../test/services-fake';
+import {ScreenProviders} from '../views/ScreenProviders';
 import {usePhotoImport} from './usePhotoImport';
 
 it('opens Analyzing for a photo that arrives while the picker still hides Camera', async () => {
