@@ -1,24 +1,31 @@
 import {DOMParser} from '@xmldom/xmldom';
 import {type ExcludeTagsOptions, load} from 'exifreader';
 import noop from 'lodash/noop';
+import {yieldAfterTimeSlice} from '../../analysis/batching';
 import {findTag} from '../../analysis/metadata/tags';
-import {decodeLatin1, decodeUtf8} from '../bytes';
+import {concatBytes, decodeLatin1, decodeUtf8, encodeLatin1} from '../bytes';
+import {wrapInJpeg} from '../jpeg/segments';
 import type {BlockKind} from '../types';
 import {convertTags} from './convertTags';
 import {convertText} from './convertText';
 import {inflateChunk} from './inflate';
-import type {ParseResult} from './parseResult';
+import {mergeResults, type ParseResult} from './parseResult';
 import {decodeRawProfile} from './rawProfile';
 import {
   hasLatitudeEntry,
   hasMakerNoteEntry,
   hasSkippedPhotoshopResource,
 } from './skippedData';
+import {splitXmp} from './splitXmp';
 
 const TIFF_HEADER_PATTERN = /II\*\0|MM\0\*/;
 const MAX_EXIF_PREFIX_LENGTH = 64;
 // Writers leave empty EXIF directories and IPTC resources up to this length.
 const MAX_EMPTY_BLOCK_LENGTH = 64;
+// A JPEG segment's identifier or a PNG chunk's keyword, after the headers.
+const XMP_IDENTIFIER_PATTERN =
+  /^[^]{0,32}(ns\.adobe\.com\/xap|XML:com\.adobe\.xmp\0\0)/;
+const MIN_LONG_XMP_LENGTH = 4096;
 
 // Without a handler, xmldom logs each fault that it recovers from.
 const domParser = new DOMParser({onError: noop});
@@ -67,7 +74,28 @@ const parseExif = async (tiff: Uint8Array): Promise<ParseResult> => {
   };
 };
 
+/** An editing history can have thousands of elements, too many for one batch. */
+const parseLongXmp = async (text: string): Promise<ParseResult> => {
+  const results: ParseResult[] = [];
+  for (const packet of splitXmp(text)) {
+    await yieldAfterTimeSlice();
+    results.push(
+      await parseFile(concatBytes(wrapInJpeg('xmp', [encodeLatin1(packet)]))),
+    );
+  }
+  return mergeResults(results);
+};
+
+const isSplittableXmp = (text: string) =>
+  text.length >= MIN_LONG_XMP_LENGTH &&
+  XMP_IDENTIFIER_PATTERN.test(text) &&
+  !text.includes('<!');
+
 const parseText = async (bytes: Uint8Array): Promise<ParseResult> => {
+  const text = decodeLatin1(bytes);
+  if (isSplittableXmp(text)) {
+    return parseLongXmp(text);
+  }
   const {tags, isComplete} = await parseFile(bytes);
   return {tags, isComplete: isComplete && !hasSkippedPhotoshopResource(bytes)};
 };
