@@ -1,17 +1,25 @@
 import {createBins} from '../../test/fixtures/luma';
-import {createPixels, createRedBlueHalves} from '../../test/fixtures/pixels';
+import {createPixels} from '../../test/fixtures/pixels';
 import {scanPixels} from './scanPixels';
 
 const {signal} = new AbortController();
 
-it('counts each channel across several batches', async () => {
-  const {histogram} = await scanPixels(createRedBlueHalves(400, 100), signal);
+// The second size is the smallest that counts channels in pairs.
+it.each([
+  [511, 130_816],
+  [512, 131_072],
+])('counts each channel of 512×%i pixels', async (height, halfCount) => {
+  const pixels = createPixels(512, height, x =>
+    x < 256 ? [255, 10, 0] : [0, 20, 255],
+  );
+
+  const {histogram} = await scanPixels(pixels, signal);
 
   expect(histogram).toEqual({
-    r: createBins({0: 20_000, 255: 20_000}),
-    g: createBins({0: 40_000}),
-    b: createBins({0: 20_000, 255: 20_000}),
-    luma: createBins({29: 20_000, 76: 20_000}),
+    r: createBins({0: halfCount, 255: halfCount}),
+    g: createBins({10: halfCount, 20: halfCount}),
+    b: createBins({0: halfCount, 255: halfCount}),
+    luma: createBins({41: halfCount, 82: halfCount}),
     isFiltered: false,
   });
 });

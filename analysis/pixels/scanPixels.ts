@@ -1,6 +1,11 @@
 import {LUMA_WEIGHTS} from '../../filters/colorMatrix';
-import {type IndexRange, runRowBatches} from '../batching';
+import {type IndexRange, runRowBatches, waitForNextBatch} from '../batching';
 import type {Histogram} from '../color/types';
+import {
+  buildHistogram,
+  type ChannelCounts,
+  createChannelCounts,
+} from './channelCounts';
 import {getPixelWords} from './pixelWords';
 import type {LumaPlane, PixelBuffer} from './types';
 
@@ -10,8 +15,6 @@ export interface PixelScan {
   luma: LumaPlane;
 }
 
-export const LEVEL_COUNT = 256;
-
 // With 22 fraction bits and weights rounded up, the fixed-point luma equals the
 // exact luma, rounded half up, for every 8-bit color. Floating point doesn't.
 const FRACTION_BITS = 22;
@@ -19,32 +22,17 @@ const FIXED_POINT_WEIGHTS = LUMA_WEIGHTS.map(weight =>
   Math.ceil(weight * 2 ** FRACTION_BITS),
 );
 
-const createBuffers = ({width, height}: PixelBuffer) => ({
-  redBins: new Uint32Array(LEVEL_COUNT),
-  greenBins: new Uint32Array(LEVEL_COUNT),
-  blueBins: new Uint32Array(LEVEL_COUNT),
-  lumaBins: new Uint32Array(LEVEL_COUNT),
-  lumaValues: new Uint8Array(width * height),
-});
-
-type ScanBuffers = ReturnType<typeof createBuffers>;
-
-const buildHistogram = (buffers: ScanBuffers): Histogram => ({
-  r: Array.from(buffers.redBins),
-  g: Array.from(buffers.greenBins),
-  b: Array.from(buffers.blueBins),
-  luma: Array.from(buffers.lumaBins),
-  isFiltered: false,
-});
-
 // Element accesses and calls dominate on Hermes, so the loop reads each pixel
 // as one word, calls nothing and uses only local variables.
 const scanRows = (
   {width, data}: PixelBuffer,
   rows: IndexRange,
-  {redBins, greenBins, blueBins, lumaBins, lumaValues}: ScanBuffers,
+  counts: ChannelCounts,
+  lumaValues: Uint8Array,
 ) => {
   const words = getPixelWords(data);
+  const {redBins, greenBins, blueBins, lumaBins} = counts;
+  const {usesPairs, redGreenPairs, blueLumaPairs} = counts;
   const [redWeight, greenWeight, blueWeight] = FIXED_POINT_WEIGHTS;
   const fractionBits = FRACTION_BITS;
   const half = 1 << (fractionBits - 1);
@@ -58,11 +46,16 @@ const scanRows = (
     const weightedSum =
       red * redWeight + green * greenWeight + blue * blueWeight;
     const luma = (weightedSum + half) >> fractionBits;
-    redBins[red]++;
-    greenBins[green]++;
-    blueBins[blue]++;
-    lumaBins[luma]++;
     lumaValues[index] = luma;
+    if (usesPairs) {
+      redGreenPairs[red + 256 * green]++;
+      blueLumaPairs[blue + 256 * luma]++;
+    } else {
+      redBins[red]++;
+      greenBins[green]++;
+      blueBins[blue]++;
+      lumaBins[luma]++;
+    }
   }
 };
 
@@ -70,18 +63,25 @@ export const scanPixels = async (
   pixels: PixelBuffer,
   signal: AbortSignal,
 ): Promise<PixelScan> => {
-  const buffers = createBuffers(pixels);
-  await runRowBatches(pixels, signal, rows => scanRows(pixels, rows, buffers));
   const {width, height} = pixels;
-  return {
-    histogram: buildHistogram(buffers),
-    luma: {width, height, values: buffers.lumaValues},
-  };
+  const counts = createChannelCounts(width * height);
+  const values = new Uint8Array(width * height);
+  await runRowBatches(pixels, signal, rows =>
+    scanRows(pixels, rows, counts, values),
+  );
+  await waitForNextBatch(signal);
+  return {histogram: buildHistogram(counts), luma: {width, height, values}};
 };
 
 /** Runs in one batch, so pixels must be as small as a thumbnail. */
 export const computeHistogram = (pixels: PixelBuffer): Histogram => {
-  const buffers = createBuffers(pixels);
-  scanRows(pixels, {start: 0, end: pixels.height}, buffers);
-  return buildHistogram(buffers);
+  const {width, height} = pixels;
+  const counts = createChannelCounts(width * height);
+  scanRows(
+    pixels,
+    {start: 0, end: height},
+    counts,
+    new Uint8Array(width * height),
+  );
+  return buildHistogram(counts);
 };

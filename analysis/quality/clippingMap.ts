@@ -1,7 +1,8 @@
 import {type IndexRange, runRowBatches} from '../batching';
 import type {RgbColor} from '../color/types';
+import {LEVEL_COUNT} from '../pixels/channelCounts';
 import {getPixelWords} from '../pixels/pixelWords';
-import {LEVEL_COUNT, scanPixels} from '../pixels/scanPixels';
+import {scanPixels} from '../pixels/scanPixels';
 import type {LumaPlane, PixelBuffer} from '../pixels/types';
 import {isClippedHighlight, isClippedShadow} from './exposure';
 

@@ -5,7 +5,7 @@ import {type IndexRange, runRowBatches} from '../batching';
 import {downsampleLuma} from '../pixels/downsampleLuma';
 import type {LumaPlane} from '../pixels/types';
 
-export const SHARPNESS_LONG_SIDE = 1024;
+const SHARPNESS_LONG_SIDE = 1024;
 export const TILES_PER_SIDE = 8;
 const SHARPEST_TILE_COUNT = 4;
 
