@@ -76,6 +76,22 @@ it('merges the closest two of seven colors', async () => {
   ]);
 });
 
+it('lists a color once when two centers round to it', async () => {
+  // Each word is a pixel's three channels.
+  const words = `200 002 110 201 110 112 211 221 112 120 002 210 012 012 111 221
+    111 212 110 020 210 102 122 220 102 112 220 120 021 021 120 201 221 111 200
+    010 011 211 122 112`.split(/\s+/);
+  const pixels = createColumns(words.map(word => [...word].map(Number)));
+
+  expect(await listHexValues(pixels)).toEqual([
+    '#000201',
+    '#010102',
+    '#010200',
+    '#020101',
+    '#020201',
+  ]);
+});
+
 it('finds a small accent color on a gradient', async () => {
   const pixels = createPixels(128, 100, (x, y) =>
     y === 0 ? [255, 0, 0] : [x, x, x + y],

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 import {waitForNextBatch} from '../batching';
 import type {PixelBuffer} from '../pixels/types';
 import {groupColors} from './groupColors';
@@ -12,21 +14,29 @@ export const PALETTE_LONG_SIDE = 128;
 export const MAX_SWATCH_COUNT = 6;
 const RANDOM_SEED = 20240716;
 
+const roundColor = ({r, g, b}: WeightedColor) => ({
+  r: Math.round(r),
+  g: Math.round(g),
+  b: Math.round(b),
+});
+
 const createSwatches = (
   centers: WeightedColor[],
   pixelCount: number,
-): ColorSwatch[] =>
-  [...centers]
-    .sort((first, second) => second.weight - first.weight)
-    .map(({r, g, b, weight}, index) => {
-      const color = {r: Math.round(r), g: Math.round(g), b: Math.round(b)};
-      return {
-        hex: formatHex(color),
-        ...color,
-        share: weight / pixelCount,
-        rank: index + 1,
-      };
-    });
+): ColorSwatch[] => {
+  // In a nearly flat image, two centers can round to the same color.
+  const centersByHex = groupBy(centers, center =>
+    formatHex(roundColor(center)),
+  );
+  return Object.entries(centersByHex)
+    .map(([hex, equalCenters]) => ({
+      hex,
+      ...roundColor(equalCenters[0]),
+      share: sumBy(equalCenters, 'weight') / pixelCount,
+    }))
+    .sort((first, second) => second.share - first.share)
+    .map((swatch, index) => ({...swatch, rank: index + 1}));
+};
 
 /** Returns up to six dominant colors. The same pixels give the same palette. */
 export const computePalette = async (
