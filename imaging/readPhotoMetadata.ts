@@ -1,3 +1,4 @@
+import {yieldToEventLoop} from '../analysis/batching';
 import {buildAllTags} from '../analysis/metadata/allTags';
 import {getCaptureFields} from '../analysis/metadata/captureFields';
 import {
@@ -26,6 +27,8 @@ export const readPhotoMetadata = async (
   const hasEmbeddedVideo =
     container.hasVideoBoxes ||
     (container.mayEndWithVideo && hasMotionPhotoTag(tags));
+  // With thousands of tags, building the fields takes most of one batch.
+  await yieldToEventLoop();
   return {
     imageInfo: buildImageInfo(container.header, tags, reader.fileSize),
     exif: {

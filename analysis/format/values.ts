@@ -45,7 +45,7 @@ export const formatExposureTime = (seconds: number): string => {
 export const formatFNumber = (fNumber: number): string =>
   `ƒ/${round(fNumber, fNumber < 1 ? 2 : 1)}`;
 
-export const formatIso = (iso: number): string => `ISO ${iso}`;
+const formatIso = (iso: number): string => `ISO ${iso}`;
 
 export const formatFocalLength = (millimeters: number): string =>
   `${round(millimeters, millimeters < 10 ? 1 : 0)} mm`;

@@ -39,7 +39,7 @@ const roundWithinGrade = (
   return nearest > value ? floor(value, precision) : ceil(value, precision);
 };
 
-const formatClippedPct = (clippedPct: number) => {
+export const formatClippedPct = (clippedPct: number) => {
   const rounded = roundWithinGrade(clippedPct, gradeClipping, 1);
   return rounded === 0 && clippedPct > 0 ? '<0.1%' : `${rounded}%`;
 };

@@ -1,7 +1,7 @@
 import type {TextLine} from './types';
 
 /** Pixels, in a frame that is rotated so that the text is upright. */
-export interface Bounds {
+interface Bounds {
   left: number;
   right: number;
   top: number;

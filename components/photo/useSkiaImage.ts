@@ -6,7 +6,7 @@ export interface SkiaImageState {
   hasFailed: boolean;
 }
 
-export type CreateSkiaImage = (signal: AbortSignal) => Promise<SkImage | null>;
+type CreateSkiaImage = (signal: AbortSignal) => Promise<SkImage | null>;
 
 // Skia's reconciler commits after React's, so a canvas can draw an image once
 // more after the render that removed it.

@@ -8,7 +8,7 @@ import {disposeAfter} from './disposeAfter';
 import {readImagePixels} from './readPixels';
 import {createScaledImage} from './renderImage';
 
-export const HISTOGRAM_LONG_SIDE = 256;
+const HISTOGRAM_LONG_SIDE = 256;
 
 /** Cheapest when image is already scaled to HISTOGRAM_LONG_SIDE. */
 export const computeFilteredHistogram = (

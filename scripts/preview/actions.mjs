@@ -1,5 +1,3 @@
-import {readFileSync} from 'node:fs';
-
 /** Matches only while that screen is the visible one. name is a ScreenName. */
 export const getScreen = (page, name) =>
   page.getByRole('main', {name, exact: true});
@@ -22,10 +20,6 @@ export const swipeLeft = async locator => {
 /** Replaces top-level keys of the configuration in dev/stand-ins/config.ts. */
 export const configureStandIns = (page, changes) =>
   page.evaluate(config => window.configureStandIns(config), changes);
-
-/** Returns a JPEG file as a value for the stand-ins' cameraImageUrl. */
-export const readDataUrl = jpegPath =>
-  `data:image/jpeg;base64,${readFileSync(jpegPath, 'base64')}`;
 
 /** photo is a path, or {name, mimeType, buffer}. */
 export const pickPhoto = async (page, photo) => {

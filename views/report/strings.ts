@@ -90,8 +90,8 @@ export const strings = {
     overlays: {off: 'Off', focus: 'Focus', clipping: 'Clipping'},
     sharpAreas: 'Sharp areas',
     noSharpAreas: 'No part of this photo is sharp enough to mark.',
-    clippedHighlights: 'Clipped highlights',
-    clippedShadows: 'Clipped shadows',
+    formatHighlights: (share: string) => `Lost highlights ${share}`,
+    formatShadows: (share: string) => `Lost shadows ${share}`,
   },
   metadata: {
     camera: 'Camera',

@@ -9,8 +9,8 @@ export interface PhotoLayout {
   frame: Rectangle;
 }
 
-// Fractions of the window's height. A 4:3 photo fills the minimum on most phones.
-const MIN_HEIGHT_FRACTION = 0.34;
+// Fractions of the window's height. On most phones, 16:9 to 4:3 photos need no black bars.
+const MIN_HEIGHT_FRACTION = 0.25;
 const MAX_HEIGHT_FRACTION = 0.42;
 
 const getViewportSize = (photo: Size, window: Size): Size => {

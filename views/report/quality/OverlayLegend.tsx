@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {formatHex} from '../../../analysis/color/hex';
+import {formatClippedPct} from '../../../analysis/quality/describeQuality';
 import {findSharpTiles} from '../../../analysis/quality/focusMap';
 import type {QualityMetrics} from '../../../analysis/quality/types';
 import {AppText} from '../../../components/AppText';
@@ -41,11 +42,15 @@ export const OverlayLegend = ({overlay, quality}: OverlayLegendProps) => {
     <View style={styles.items}>
       <LegendItem
         color={formatHex(CLIPPING_COLORS.highlight)}
-        label={strings.quality.clippedHighlights}
+        label={strings.quality.formatHighlights(
+          formatClippedPct(quality.clippedHighlightsPct),
+        )}
       />
       <LegendItem
         color={formatHex(CLIPPING_COLORS.shadow)}
-        label={strings.quality.clippedShadows}
+        label={strings.quality.formatShadows(
+          formatClippedPct(quality.clippedShadowsPct),
+        )}
       />
     </View>
   );
