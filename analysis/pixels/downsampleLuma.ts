@@ -64,6 +64,24 @@ const writeTargetRow = (source: LumaPlane, target: LumaPlane, y: number) => {
   }
 };
 
+// Nearly every photo's analysis copy is exactly halved, which needs no overlaps
+// and takes half the time.
+const writeHalvedRow = (
+  {width: sourceWidth, values}: LumaPlane,
+  {width, values: targetValues}: LumaPlane,
+  y: number,
+) => {
+  const endIndex = (y + 1) * width;
+  let top = 2 * y * sourceWidth;
+  for (let index = y * width; index < endIndex; index++) {
+    const bottom = top + sourceWidth;
+    const sum =
+      values[top] + values[top + 1] + values[bottom] + values[bottom + 1];
+    targetValues[index] = (sum + 2) >> 2;
+    top += 2;
+  }
+};
+
 /** Averages the area that each target pixel covers. Never upscales. */
 export const downsampleLuma = async (
   source: LumaPlane,
@@ -75,9 +93,11 @@ export const downsampleLuma = async (
   }
   const {width, height} = getScaledSize(source, maxLongSide);
   const target = {width, height, values: new Uint8Array(width * height)};
+  const isHalved = source.width === 2 * width && source.height === 2 * height;
+  const writeRow = isHalved ? writeHalvedRow : writeTargetRow;
   await runRowBatches(target, signal, rows => {
     for (let y = rows.start; y < rows.end; y++) {
-      writeTargetRow(source, target, y);
+      writeRow(source, target, y);
     }
   });
   return target;

@@ -70,7 +70,7 @@ const explainExposureGrade = ({meanLuma, grades}: QualityMetrics) => {
 };
 
 const explainExposure = (quality: QualityMetrics) => {
-  const clippedShares = QUALITY_STRINGS.exposure.clippedShares(
+  const clippedShares = QUALITY_STRINGS.exposure.formatClippedShares(
     formatClippedPct(quality.clippedHighlightsPct),
     formatClippedPct(quality.clippedShadowsPct),
   );
@@ -96,7 +96,7 @@ export const describeQuality = (
   return [
     {
       ...describeValue('sharpness', quality.sharpness, gradeSharpness),
-      detail: sharpness.detail(
+      detail: sharpness.formatDetail(
         roundWithinGrade(quality.sharpestArea, gradeSharpness),
       ),
       explanation: explainSharpness(quality),

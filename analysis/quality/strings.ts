@@ -9,7 +9,7 @@ export const GRADE_LABELS: Record<Grade, string> = {
 export const QUALITY_STRINGS = {
   sharpness: {
     title: 'Sharpness',
-    detail: (sharpestArea: number) => `sharpest area ${sharpestArea}`,
+    formatDetail: (sharpestArea: number) => `sharpest area ${sharpestArea}`,
     good: 'Edges and fine detail are crisp.',
     fair: 'The photo is slightly soft overall.',
     poor: 'Soft overall: blurred, or with little fine detail.',
@@ -23,7 +23,7 @@ export const QUALITY_STRINGS = {
     dark: {fair: 'A little dark.', poor: 'Very dark.'},
     bright: {fair: 'A little bright.', poor: 'Very bright.'},
     clipped: {fair: 'Some detail is lost.', poor: 'Much detail is lost.'},
-    clippedShares: (highlights: string, shadows: string) =>
+    formatClippedShares: (highlights: string, shadows: string) =>
       `Clipped: ${highlights} highlights, ${shadows} shadows.`,
   },
   contrast: {

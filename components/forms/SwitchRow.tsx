@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import Switch from 'react-native-ui-lib/switch';
 import {FIXED_COLORS, MIN_HEIGHT, SPACING} from '../../helpers/theme';
 import {useThemeColors} from '../../helpers/useThemeColors';
@@ -22,6 +23,7 @@ export const SwitchRow = ({
   isDisabled = false,
 }: SwitchRowProps) => {
   const colors = useThemeColors();
+  const isMotionReduced = useReducedMotion();
   return (
     <Touchable
       role="switch"
@@ -45,6 +47,8 @@ export const SwitchRow = ({
         aria-hidden
         style={[styles.indicator, isDisabled && styles.disabled]}>
         <Switch
+          // A remounted Switch starts at its value, without the animation.
+          key={isMotionReduced ? String(value) : undefined}
           value={value}
           focusable={false}
           width={48}

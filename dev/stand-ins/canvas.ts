@@ -1,4 +1,5 @@
 import type {Size} from '../../analysis/geometry';
+import {getScaledSize} from '../../analysis/pixels/scaledSize';
 import {AppError} from '../../services/AppError';
 import type {OutputFormat} from '../../services/ImageRenderer';
 import {readBlob} from './blobStorage';
@@ -34,11 +35,7 @@ const decodeImage = async (uri: string) => {
 /** Draws a JPEG, PNG or HEIC file upright, and never upscales it. */
 export const drawImageFile = async (uri: string, maxLongSide = Infinity) => {
   const image = await decodeImage(uri);
-  const scale = Math.min(1, maxLongSide / Math.max(image.width, image.height));
-  const context = drawToCanvas(image, {
-    width: Math.max(1, Math.round(image.width * scale)),
-    height: Math.max(1, Math.round(image.height * scale)),
-  });
+  const context = drawToCanvas(image, getScaledSize(image, maxLongSide));
   image.close();
   return context;
 };

@@ -1,7 +1,7 @@
 export const PDF_STRINGS = {
   appName: 'Stillscope',
   title: 'Photo report',
-  analyzedOn: (date: string) => `Analyzed ${date}`,
+  formatAnalysisDate: (date: string) => `Analyzed ${date}`,
   scope: 'All figures describe the original photo',
   quality: 'Quality',
   palette: 'Palette',
@@ -23,8 +23,8 @@ export const PDF_STRINGS = {
   noText: 'No text found',
   allTags: 'All tags',
   failedStep: 'Couldn’t analyze this part',
-  replacedCharacters: (replacement: string) =>
+  formatReplacementNote: (replacement: string) =>
     `${replacement} stands for a character that this document can’t show. The JSON report has the full text.`,
-  pageNumber: (pageNumber: number, pageCount: number) =>
+  formatPageNumber: (pageNumber: number, pageCount: number) =>
     `Page ${pageNumber} of ${pageCount}`,
 };

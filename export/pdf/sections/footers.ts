@@ -17,9 +17,9 @@ export const drawFooters = async ({canvases}: PageFlow): Promise<void> => {
   for (const [index, canvas] of canvases.entries()) {
     await yieldAfterTimeSlice();
     const note = canvas.hasReplacedCharacters
-      ? PDF_STRINGS.replacedCharacters(REPLACEMENT_CHARACTER)
+      ? PDF_STRINGS.formatReplacementNote(REPLACEMENT_CHARACTER)
       : `${PDF_STRINGS.appName} · ${PDF_STRINGS.title}`;
-    const pageNumber = PDF_STRINGS.pageNumber(index + 1, canvases.length);
+    const pageNumber = PDF_STRINGS.formatPageNumber(index + 1, canvases.length);
     canvas.drawDivider(FOOTER_FRAME);
     canvas.drawText(note, TEXT_FRAME, TEXT_STYLES.caption);
     canvas.drawText(pageNumber, TEXT_FRAME, TEXT_STYLES.caption, 'right');

@@ -43,6 +43,11 @@ export const drawHeader = async (
   const dateFrame = sliceFrame(frame, DATE_OFFSET_Y);
   const scopeFrame = sliceFrame(dateFrame, body.lineHeight);
   const date = format(createdAt, 'MMMM d, yyyy');
-  canvas.drawText(PDF_STRINGS.analyzedOn(date), dateFrame, body, 'right');
+  canvas.drawText(
+    PDF_STRINGS.formatAnalysisDate(date),
+    dateFrame,
+    body,
+    'right',
+  );
   canvas.drawText(PDF_STRINGS.scope, scopeFrame, caption, 'right');
 };

@@ -3,6 +3,7 @@ import {
   describePosition,
   type Property,
 } from '../../../analysis/format/properties';
+import {mayHaveHiddenLocation} from '../../../analysis/metadata/hiddenLocation';
 import type {ExifData} from '../../../analysis/metadata/types';
 import type {Analysis} from '../../../analysis/types';
 import type {ExportedReport} from '../../exportedReport';
@@ -16,10 +17,9 @@ const describeGps = (exif: ExifData, analysis: Analysis): Property[] => {
   if (properties.length > 0) {
     return properties;
   }
-  const value =
-    analysis.mayHideLocation && exif.positionStatus === 'blank'
-      ? PDF_STRINGS.hiddenLocation
-      : PDF_STRINGS.noLocation;
+  const value = mayHaveHiddenLocation(analysis, exif)
+    ? PDF_STRINGS.hiddenLocation
+    : PDF_STRINGS.noLocation;
   return [{label: PDF_STRINGS.gps, value}];
 };
 

@@ -3,6 +3,7 @@ import {
   describeCapture,
   describePosition,
 } from '../../../analysis/format/properties';
+import {mayHaveHiddenLocation} from '../../../analysis/metadata/hiddenLocation';
 import type {ExifData} from '../../../analysis/metadata/types';
 import type {Analysis} from '../../../analysis/types';
 import {LinkRow} from '../../../components/forms/LinkRow';
@@ -24,8 +25,7 @@ export const MetadataTab = ({analysis, exif}: MetadataTabProps) => {
   const {openScreen} = useNavigator();
   const {camera, exposure, lens, date} = describeCapture(exif);
   const position = describePosition(exif);
-  const isLocationHidden =
-    analysis.mayHideLocation && exif.positionStatus === 'blank';
+  const isLocationHidden = mayHaveHiddenLocation(analysis, exif);
   const browseLabel = strings.metadata.formatBrowseTags(
     Object.keys(exif.allTags).length,
   );
