@@ -67,6 +67,8 @@ const runFlow = async (
   };
   /** enterState runs for each theme, for a state that ends by itself. */
   const captureState = async (name, enterState) => {
+    // Chromium drops a theme change event if a mounting screen reads the theme first.
+    await page.evaluate(waitForFrames, ANIMATION_FRAME_COUNT);
     for (const theme of ['dark', 'light']) {
       await page.emulateMedia({colorScheme: theme});
       await enterState?.();

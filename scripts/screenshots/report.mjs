@@ -46,6 +46,7 @@ const capturePhotoOverlays = async ({page, captureState}) => {
 
   await openTab(page, 'Objects');
   await page.mouse.dblclick(240, 220, {delay: 40});
+  await page.getByText(/^Copied/).waitFor({state: 'hidden'});
   await captureState('report-zoomed');
 };
 
