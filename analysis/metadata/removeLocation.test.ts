@@ -19,6 +19,21 @@ describe('removeLocation', () => {
     });
   });
 
+  it.each([
+    'EXIF:UserComment',
+    'EXIF:XPComment',
+    'EXIF:XPKeywords',
+    'EXIF:XPTitle',
+  ])('omits the free text in %s', key => {
+    expect(removeLocation({allTags: {[key]: 'Paris'}}).allTags).toEqual({});
+  });
+
+  it('omits an allow-listed name outside the EXIF group', () => {
+    expect(removeLocation({allTags: {'XMP:Model': 'Paris'}}).allTags).toEqual(
+      {},
+    );
+  });
+
   it('keeps only the allow-listed tags', () => {
     const allTags = {
       'EXIF:Make': 'Canon',

@@ -76,6 +76,20 @@ it.each([
   expect(detectLabels({}, ...regions).map(({box}) => box)).toEqual(expected);
 });
 
+it.each([
+  [60, 0.2, 1],
+  [59, 0.205, 2],
+])(
+  'counts boxes with one label and %i%% overlap, at x = %d, as %i objects',
+  (_overlapPct, x, expectedCount) => {
+    const regions = [
+      [LEFT_BOX, {dog: 0.7}],
+      [{...LEFT_BOX, x}, {dog: 0.6}],
+    ];
+    expect(detectLabels({}, ...regions)).toHaveLength(expectedCount);
+  },
+);
+
 it('clamps a box to the image', () => {
   const region = [{x: -0.25, y: 0.5, w: 0.75, h: 0.75}, {dog: 0.7}];
   expect(detectLabels({}, region)[0].box).toEqual({

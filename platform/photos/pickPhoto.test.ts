@@ -105,16 +105,22 @@ describe('a failure on iOS', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('is not reported while the picker is still closing', async () => {
-    simulatePicker('ios');
-    setResponse(() => ({errorCode: 'others'}));
-    const onRejected = jest.fn();
-    pickPhoto().catch(onRejected);
+  it.each([
+    [599, 0],
+    [600, 1],
+  ])(
+    '%i ms into the dismissal of the picker has been reported %i times',
+    async (elapsedMs, expectedCount) => {
+      simulatePicker('ios');
+      setResponse(() => ({errorCode: 'others'}));
+      const onRejected = jest.fn();
+      pickPhoto().catch(onRejected);
 
-    await jest.advanceTimersByTimeAsync(599);
+      await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(onRejected).not.toHaveBeenCalled();
-  });
+      expect(onRejected).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe("Android's cache", () => {

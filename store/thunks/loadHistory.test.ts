@@ -64,6 +64,17 @@ describe('one unreadable summary', () => {
   });
 });
 
+it('lists the only record as damaged if its read rejects', async () => {
+  const app = await launchSeededStore({recordCount: 1}, ({keyValueStore}) => {
+    rejectCalls(keyValueStore, 'getItems');
+    rejectCalls(keyValueStore, 'getItem');
+  });
+
+  expect(app.selectState(selectUnreadableRecords)).toEqual([
+    {id: 'record-1', reason: 'damaged'},
+  ]);
+});
+
 describe.each([[['getAllKeys']], [['getItem', 'getItems']]])(
   'when %j reject',
   methodNames => {

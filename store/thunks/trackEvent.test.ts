@@ -19,6 +19,15 @@ it('hands over no event and reads no identifier by default', async () => {
   expect(services.trackingIdProvider.getTrackingId).not.toHaveBeenCalled();
 });
 
+it('does not flush in the background while statistics are off', async () => {
+  const {services} = await launchStore();
+  const flush = jest.spyOn(services.analyticsClient, 'flush');
+
+  changeAppState('background');
+
+  expect(flush).not.toHaveBeenCalled();
+});
+
 describe('with statistics on and tracking granted at launch', () => {
   let app;
   let services;

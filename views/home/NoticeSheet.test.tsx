@@ -1,3 +1,5 @@
+import {fireEventAsync} from '@testing-library/react-native';
+import {selectAnalyses} from '../../store/history';
 import {changeHistoryLimit} from '../../store/thunks/changeHistoryLimit';
 import {createCameraJpeg} from '../../test/fixtures/metadata';
 import {launchStore} from '../../test/launch-store';
@@ -13,7 +15,6 @@ import {
   waitUntil,
 } from '../../test/render-app';
 import {createServicesWithHistory} from '../../test/seed-history';
-import {selectAnalyses} from '../../store/history';
 
 describe('a refused photo', () => {
   it.each([
@@ -39,20 +40,30 @@ describe('a refused photo', () => {
 
     expect(await findText('Not enough storage')).toBeVisible();
   });
+});
 
-  it('imports an unsaved capture on Try again', async () => {
+describe('an unsaved capture', () => {
+  beforeEach(async () => {
     const {services} = await renderApp();
-    const fullDisk = jest
-      .spyOn(services.fileStore, 'getFreeByteCount')
-      .mockResolvedValue(0);
+    jest.spyOn(services.fileStore, 'getFreeByteCount').mockResolvedValueOnce(0);
     await pressButton('Camera');
     await pressButton('Take photo');
     await findText(/isn't saved yet/);
-    fullDisk.mockRestore();
+  });
 
+  it('is imported on Try again', async () => {
     await pressButton('Try again');
 
     expect(await findRole('tab', 'Info')).toBeVisible();
+  });
+
+  it("is not discarded by Android's back button", async () => {
+    await fireEventAsync(
+      getScreen().getByText(/isn't saved yet/),
+      'requestClose',
+    );
+
+    expect(getScreen().getByText(/isn't saved yet/)).toBeVisible();
   });
 });
 
