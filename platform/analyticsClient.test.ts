@@ -12,6 +12,9 @@ let requests;
 /** Null leaves requests unanswered. */
 let responseStatus;
 
+// The default timeout could abort a request on a slow machine.
+const createClient = () => createAnalyticsClient(url, ONE_HOUR_MS);
+
 const trackFilter = (client, filterId = 'mono') =>
   client.track('filterApplied', {filterId, ...IDENTITY});
 
@@ -47,7 +50,7 @@ afterEach(async () => {
 });
 
 it('posts the buffered events as one JSON batch', async () => {
-  const client = createAnalyticsClient(url);
+  const client = createClient();
   trackFilter(client);
   client.track('importRefused', {errorCode: 'emptyFile', ...IDENTITY});
 
@@ -71,7 +74,7 @@ it('posts the buffered events as one JSON batch', async () => {
 });
 
 it('makes no request without events', async () => {
-  await createAnalyticsClient(url).flush();
+  await createClient().flush();
 
   expect(requests).toEqual([]);
 });
@@ -90,7 +93,7 @@ it.each([204, 403, 500])(
   'does not resend a batch answered with %i',
   async status => {
     responseStatus = status;
-    const client = createAnalyticsClient(url);
+    const client = createClient();
     trackFilter(client, 'mono');
     await client.flush();
     trackFilter(client, 'sepia');
@@ -111,14 +114,14 @@ it('resolves after the timeout if the server never answers', async () => {
 
 it('resolves if the port is closed', async () => {
   await stopServer();
-  const client = createAnalyticsClient(url);
+  const client = createClient();
   trackFilter(client);
 
   await expect(client.flush()).resolves.toBeUndefined();
 });
 
 it('keeps only the newest 100 events', async () => {
-  const client = createAnalyticsClient(url);
+  const client = createClient();
   const newestIds = Array(100).fill('sepia');
   ['mono', ...newestIds].forEach(filterId => trackFilter(client, filterId));
 
@@ -128,7 +131,7 @@ it('keeps only the newest 100 events', async () => {
 });
 
 it('does not send discarded events', async () => {
-  const client = createAnalyticsClient(url);
+  const client = createClient();
   trackFilter(client);
   client.discardEvents();
 
@@ -139,7 +142,7 @@ it('does not send discarded events', async () => {
 
 it('aborts a request in progress when events are discarded', async () => {
   responseStatus = null;
-  const client = createAnalyticsClient(url, ONE_HOUR_MS);
+  const client = createClient();
   trackFilter(client);
   const completion = client.flush();
   await once(server, 'request');

@@ -8,6 +8,7 @@ import {
   createPng,
   toLatin1,
 } from '../test/fixtures/containers';
+import {FONT_PATHS} from '../test/fixtures/fonts';
 import {
   createCameraJpeg,
   createExifSegment,
@@ -34,12 +35,6 @@ const PHOTOS_BY_TAG = {
   }),
 };
 const CAMERA_JPEG = createCameraJpeg({position: {latitude: 48, longitude: 2}});
-const FONT_PATHS = {
-  regular:
-    require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  semibold:
-    require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-};
 
 // The fixtures above need Node's globals, and the modules below must load without them.
 simulateHermesGlobals();

@@ -34,12 +34,9 @@ export const createCameraFake = () => {
     Viewfinder,
     /** The mounted viewfinder's props, or null. */
     props: null,
-    capturedUris: [],
-    capturePhoto: jest.fn(async () => {
-      const uri = writeTemporaryFile(createCameraJpeg(), 'capture.jpg');
-      camera.capturedUris.push(uri);
-      return uri;
-    }),
+    capturePhoto: jest.fn(async () =>
+      writeTemporaryFile(createCameraJpeg(), 'capture.jpg'),
+    ),
 
     /** Call it inside act() while the viewfinder is mounted. */
     setStatus(status) {

@@ -1,13 +1,12 @@
 import piexif from 'piexifjs';
 import {readFileBytes} from './file-store-fake';
+import {joinBytes, toLatin1} from './fixtures/containers';
 import {renderImageFile} from './render-image-file';
 
-const toBinaryString = bytes => Buffer.from(bytes).toString('latin1');
-
 const copyExif = (sourceJpeg, jpeg) => {
-  const exif = piexif.dump(piexif.load(toBinaryString(sourceJpeg)));
-  const jpegWithExif = piexif.insert(exif, toBinaryString(jpeg));
-  return new Uint8Array(Buffer.from(jpegWithExif, 'latin1'));
+  const exif = piexif.dump(piexif.load(toLatin1(sourceJpeg)));
+  const jpegWithExif = piexif.insert(exif, toLatin1(jpeg));
+  return joinBytes(jpegWithExif);
 };
 
 /**

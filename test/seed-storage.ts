@@ -6,7 +6,7 @@ import {
 import {launchStore} from './launch-store';
 import {createServicesFake} from './services-fake';
 
-const COMPLETE_ID = '11111111-1111-4111-8111-111111111111';
+export const COMPLETE_ID = '11111111-1111-4111-8111-111111111111';
 const COMPLETE_SUMMARY = JSON.parse(
   STORED_ENTRIES[`summary:${COMPLETE_ID}`],
 ).data;
@@ -35,12 +35,14 @@ export const seedRecord = async (
   }
 };
 
-/** Stores record-1, the oldest, to record-<recordCount>. */
-export const seedRecords = async (services, recordCount) => {
+/** Returns services that hold record-1, the oldest, to record-<recordCount>. */
+export const createServicesWithHistory = async recordCount => {
+  const services = createServicesFake();
   for (let number = 1; number <= recordCount; number++) {
     const createdAt = new Date(Date.UTC(2020, 0, 1, 0, number)).toISOString();
     await seedRecord(services, `record-${number}`, {createdAt});
   }
+  return services;
 };
 
 export const seedSettings = (
@@ -69,8 +71,7 @@ export const launchSeededStore = async (
   {recordCount = 0, ...settingsFields},
   prepareServices = () => {},
 ) => {
-  const services = createServicesFake();
-  await seedRecords(services, recordCount);
+  const services = await createServicesWithHistory(recordCount);
   seedSettings(services, settingsFields);
   await prepareServices(services);
   return launchStore(services);

@@ -5,18 +5,14 @@ import {createAnalyticsFake} from '../dev/analytics-fake';
 import {createAnalyzerFake} from './analyzer-fake';
 import {createCameraFake} from './camera-fake';
 import {createFileStoreFake, readFileBytes} from './file-store-fake';
+import {FONT_PATHS} from './fixtures/fonts';
 import {createImageRendererFake} from './image-renderer-fake';
 import {createKeyValueStoreFake} from './key-value-store-fake';
 import {createPermissionsFake} from './permissions-fake';
 import {createPhotoLibraryFake} from './photo-library-fake';
 
-const FONT_MODULES = {
-  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  semibold: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
-};
-
 const loadPdfFont = async weight =>
-  new Uint8Array(fs.readFileSync(require.resolve(FONT_MODULES[weight])));
+  new Uint8Array(fs.readFileSync(FONT_PATHS[weight]));
 
 const createClipboardFake = () => {
   const clipboard = {

@@ -17,12 +17,9 @@ import {
   createTiff,
   createXmpSegment,
 } from '../../test/fixtures/metadata';
-import {readMetadata} from '../../test/read-metadata';
+import {readMetadata, readSegmentExif} from '../../test/read-metadata';
 
 const POSITION_TIFF = createCameraTiff({position: {latitude: 1, longitude: 2}});
-
-const readExif = async (...segments) =>
-  (await readMetadata(createJpeg({segments}))).exif;
 
 const createTagSegment = directories =>
   createExifSegment(createTiff(directories));
@@ -95,7 +92,7 @@ describe('tags', () => {
     ],
     ['File:Comment', 'Grüße', createSegment(0xfe, Buffer.from('Grüße\0'))],
   ])('show %s as %s', async (key, expected, segment) => {
-    expect((await readExif(segment)).allTags[key]).toBe(expected);
+    expect((await readSegmentExif(segment)).allTags[key]).toBe(expected);
   });
 
   it.each([
@@ -112,7 +109,7 @@ describe('tags', () => {
   ])(
     'report the binary %s as unreadable data, not as a value',
     async (key, segment) => {
-      const {allTags, disclosures} = await readExif(segment);
+      const {allTags, disclosures} = await readSegmentExif(segment);
       expect([allTags[key], disclosures]).toEqual([
         undefined,
         ['unreadableData'],
@@ -145,11 +142,13 @@ describe('tags', () => {
       createTagSegment({image: {Orientation: 1}, thumbnail: createJpeg()}),
     ],
   ])('report %s as unreadable data', async (_name, segment) => {
-    expect((await readExif(segment)).disclosures).toContain('unreadableData');
+    expect((await readSegmentExif(segment)).disclosures).toContain(
+      'unreadableData',
+    );
   });
 
   it('are read from a block that follows a damaged one', async () => {
-    const exif = await readExif(
+    const exif = await readSegmentExif(
       createExifSegment('damaged'),
       createExifSegment(POSITION_TIFF),
     );
@@ -157,14 +156,16 @@ describe('tags', () => {
   });
 
   it('are read from an EXIF segment whose pad byte is not zero', async () => {
-    const exif = await readExif(
+    const exif = await readSegmentExif(
       createSegment(0xe1, 'Exif\0\xff', POSITION_TIFF),
     );
     expect(exif.latitude).toBe(1);
   });
 
   it('disclose nothing for an empty IPTC resource', async () => {
-    expect((await readExif(createIptcSegment())).disclosures).toEqual([]);
+    expect((await readSegmentExif(createIptcSegment())).disclosures).toEqual(
+      [],
+    );
   });
 
   it('never fail an intact picture, however its EXIF is damaged', async () => {

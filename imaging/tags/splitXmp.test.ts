@@ -1,11 +1,6 @@
 import fc from 'fast-check';
-import {
-  createFileStoreFake,
-  writeTemporaryFile,
-} from '../../test/file-store-fake';
-import {createJpeg} from '../../test/fixtures/containers';
 import {createXmp, createXmpSegment} from '../../test/fixtures/metadata';
-import {readPhotoMetadata} from '../readPhotoMetadata';
+import {readSegmentExif} from '../../test/read-metadata';
 import {splitXmp} from './splitXmp';
 
 const createHistory = stepCount => {
@@ -17,12 +12,7 @@ const createHistory = stepCount => {
   return `<app:History><rdf:Seq>${steps.join('')}</rdf:Seq></app:History>`;
 };
 
-const readExif = async properties => {
-  const uri = writeTemporaryFile(
-    createJpeg({segments: [createXmpSegment(properties)]}),
-  );
-  return (await readPhotoMetadata(createFileStoreFake(), uri)).exif;
-};
+const readXmpExif = properties => readSegmentExif(createXmpSegment(properties));
 
 it('repeats only the namespaces of an ancestor after a cut', () => {
   const packets = [
@@ -51,7 +41,7 @@ it('rejects XMP that is truncated at any length', () => {
 });
 
 it('keeps every item of a list that spans packets', async () => {
-  const {allTags} = await readExif(createHistory(200));
+  const {allTags} = await readXmpExif(createHistory(200));
 
   expect(allTags['XMP:History.Step'].split(', ')).toEqual(
     Array.from({length: 200}, (_, index) => `é${index}`),
@@ -62,7 +52,7 @@ it.each([
   ['a long history', createHistory(200)],
   ['a comment with tags', `${createHistory(200)}<!-- </rdf:RDF> -->`],
 ])('finds a position after %s', async (_name, properties) => {
-  const {latitude} = await readExif(
+  const {latitude} = await readXmpExif(
     `${properties}<exif:GPSLatitude>48,30N</exif:GPSLatitude><exif:GPSLongitude>2,15E</exif:GPSLongitude>`,
   );
 

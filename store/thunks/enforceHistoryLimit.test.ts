@@ -81,6 +81,8 @@ describe('while the warning is pending', () => {
 });
 
 describe('after the warning was accepted', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('removes no record for an analysis that is cancelled', async () => {
     const app = await launchSeededStore(ACCEPTED_FULL_HISTORY);
     app.services.analyzer.setBehavior('text', 'hang');
@@ -113,7 +115,6 @@ describe('after the warning was accepted', () => {
 
     const id = await app.analyzePhoto();
 
-    jest.useRealTimers();
     expect(app.getAnalysisIds()).toContain(id);
   });
 });

@@ -8,17 +8,27 @@ const launchWithPermission = status =>
   });
 
 it.each([
-  ['requestable', 'unknown', true],
-  ['granted', 'granted', true],
-  ['blocked', 'denied', true],
-  ['unavailable', 'unknown', false],
+  ['requestable', 'unknown'],
+  ['granted', 'granted'],
+  ['blocked', 'denied'],
+  ['unavailable', 'unknown'],
+])('at launch, shows the permission %s as %s', async (status, expected) => {
+  const app = await launchWithPermission(status);
+
+  expect(app.selectState(selectSettings).trackingStatus).toBe(expected);
+});
+
+it.each([
+  ['requestable', true],
+  ['granted', true],
+  ['blocked', true],
+  ['unavailable', false],
 ])(
-  'at launch, shows the permission %s as %s',
-  async (status, expectedStatus, isAvailable) => {
+  'with the permission %s, sets isTrackingAvailable to %s',
+  async (status, expected) => {
     const app = await launchWithPermission(status);
 
-    expect(app.selectState(selectSettings).trackingStatus).toBe(expectedStatus);
-    expect(app.selectState(selectIsTrackingAvailable)).toBe(isAvailable);
+    expect(app.selectState(selectIsTrackingAvailable)).toBe(expected);
   },
 );
 

@@ -1,3 +1,4 @@
+import {getHistoryRows} from '../history-rows';
 import {getScreen, renderApp} from '../render-app';
 
 it('shows the empty state on a fresh install', async () => {
@@ -15,5 +16,5 @@ it.each(['Photo library', 'Camera'])('offers the %s button', async name => {
 it('lists no records', async () => {
   await renderApp();
 
-  expect(getScreen().queryAllByRole('button', {name: /×/})).toHaveLength(0);
+  expect(getHistoryRows()).toHaveLength(0);
 });

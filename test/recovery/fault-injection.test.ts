@@ -6,8 +6,11 @@ import {selectSettings} from '../../store/settings';
 import {retryImport} from '../../store/thunks/retryImport';
 import {readFileBytes} from '../file-store-fake';
 import {launchStore, listRecordData} from '../launch-store';
-import {SEEDED_REPORT, seedRecords, seedSettings} from '../seed-storage';
-import {createServicesFake} from '../services-fake';
+import {
+  createServicesWithHistory,
+  SEEDED_REPORT,
+  seedSettings,
+} from '../seed-storage';
 import {FAULT_SCENARIOS} from './fault-scenarios';
 import {interceptStorage} from './intercept-storage';
 
@@ -71,8 +74,7 @@ const expectRecovery = async (app, {recordCount, removableId}) => {
 
 /** Launches, runs scenario and relaunches. Returns the number of operations. */
 const runWithFault = async (scenario, injectFault, faultIndex) => {
-  const services = createServicesFake();
-  await seedRecords(services, scenario.recordCount);
+  const services = await createServicesWithHistory(scenario.recordCount);
   seedSettings(services, {historyLimit: 10});
   const operationNames = [];
   const faultyServices = interceptStorage(services, operation => {

@@ -1,14 +1,12 @@
 import countBy from 'lodash/countBy';
 import {retryStep} from '../../store/thunks/retryStep';
 import {launchStore} from '../launch-store';
-import {seedRecords} from '../seed-storage';
-import {createServicesFake} from '../services-fake';
+import {createServicesWithHistory} from '../seed-storage';
 import {interceptStorage} from './intercept-storage';
 
 /** Returns the storage operations of a launch, and of one step after it. */
 const recordOperations = async recordCount => {
-  const baseServices = createServicesFake();
-  await seedRecords(baseServices, recordCount);
+  const baseServices = await createServicesWithHistory(recordCount);
   const operations = [];
   const services = interceptStorage(baseServices, operation => {
     operations.push(operation);

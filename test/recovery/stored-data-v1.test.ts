@@ -5,9 +5,9 @@ import {decodePixels} from '../fixtures/images';
 import {base64Files, entries} from '../fixtures/stored-data-v1.json';
 import {createKeyValueStoreFake} from '../key-value-store-fake';
 import {launchStore} from '../launch-store';
+import {COMPLETE_ID} from '../seed-storage';
 import {createServicesFake} from '../services-fake';
 
-const COMPLETE_ID = '11111111-1111-4111-8111-111111111111';
 const PARTIAL_ID = '22222222-2222-4222-8222-222222222222';
 const INTERRUPTED_ID = '33333333-3333-4333-8333-333333333333';
 

@@ -50,6 +50,8 @@ it.each(['Image info, Done', 'Objects, Failed', 'Text, Running'])(
 );
 
 it('announces a step that ends', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
   await renderAnalyzing();
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

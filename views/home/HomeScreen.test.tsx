@@ -8,7 +8,7 @@ import {
   renderApp,
   waitUntil,
 } from '../../test/render-app';
-import {createServicesWithHistory} from '../../test/seed-history';
+import {createServicesWithHistory, seedRecord} from '../../test/seed-storage';
 import {createServicesFake} from '../../test/services-fake';
 
 describe('history', () => {
@@ -55,9 +55,9 @@ describe('history', () => {
 
 describe('deletion', () => {
   const requestDeletion = async (source = 'library') => {
-    const {services} = await renderApp(
-      await createServicesWithHistory(1, source),
-    );
+    const services = createServicesFake();
+    await seedRecord(services, 'id', {source});
+    await renderApp(services);
     await runDeleteAction(getHistoryRows()[0]);
     return services;
   };

@@ -1,8 +1,6 @@
 import {fireEventAsync} from '@testing-library/react-native';
 import {selectAnalyses} from '../../store/history';
-import {changeHistoryLimit} from '../../store/thunks/changeHistoryLimit';
 import {createCameraJpeg} from '../../test/fixtures/metadata';
-import {launchStore} from '../../test/launch-store';
 import {
   analyzePhoto,
   findRole,
@@ -14,7 +12,7 @@ import {
   renderApp,
   waitUntil,
 } from '../../test/render-app';
-import {createServicesWithHistory} from '../../test/seed-history';
+import {createServicesWithHistory, seedSettings} from '../../test/seed-storage';
 
 describe('a refused photo', () => {
   it.each([
@@ -89,9 +87,8 @@ it('shows no notice when the picker is cancelled', async () => {
 
 describe('a full history', () => {
   const exceedHistoryLimit = async () => {
-    const services = await createServicesWithHistory(10, 'camera');
-    const {dispatch} = await launchStore(services);
-    await dispatch(changeHistoryLimit(10));
+    const services = await createServicesWithHistory(10);
+    seedSettings(services, {historyLimit: 10});
     const {store} = await renderApp(services);
     await analyzePhoto(services);
     await pressTopBarButton('back');

@@ -12,7 +12,7 @@ import {
   renderApp,
   renderReport,
 } from '../../test/render-app';
-import {createServicesWithHistory} from '../../test/seed-history';
+import {createServicesWithHistory} from '../../test/seed-storage';
 
 it('shows the dimensions after orientation', async () => {
   await renderReport({bytes: createCameraJpeg({orientation: 6})});

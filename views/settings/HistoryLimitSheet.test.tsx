@@ -8,8 +8,7 @@ import {
   pressButton,
   waitUntil,
 } from '../../test/render-app';
-import {seedRecords} from '../../test/seed-storage';
-import {createServicesFake} from '../../test/services-fake';
+import {createServicesWithHistory} from '../../test/seed-storage';
 import {renderSettings} from '../../test/settings-screen';
 
 let services;
@@ -17,8 +16,7 @@ let store;
 
 // Twelve analyses of camera photos.
 beforeEach(async () => {
-  services = createServicesFake();
-  await seedRecords(services, 12);
+  services = await createServicesWithHistory(12);
   ({store} = await renderSettings(services));
   await pressButton('History limit, 100');
 });

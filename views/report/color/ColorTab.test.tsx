@@ -36,6 +36,7 @@ it('gives a haptic tap on a copy', async () => {
 
 it('announces what was copied', async () => {
   await renderTealPhoto();
+  AccessibilityInfo.announceForAccessibility.mockClear();
 
   await pressButton(/^#008080/);
 
