@@ -4,7 +4,7 @@ import {AppError} from '../services/AppError';
 import {
   createTemporaryDirectoryUri,
   listFilePaths,
-  readFileBytes,
+  readFileBytesSync,
   writeTemporaryFile,
 } from '../test/file-store-fake';
 import {decodePixels} from '../test/fixtures/images';
@@ -86,7 +86,7 @@ it.each([
   async (applyFilter, expected) => {
     analysis.filterId = 'invert';
     const {imageUri} = await exportFiles({applyFilter});
-    const pixels = decodePixels(readFileBytes(imageUri));
+    const pixels = decodePixels(readFileBytesSync(imageUri));
     expect(getPixelColor(pixels, 0, 0)).toEqual(expected);
   },
 );
@@ -94,7 +94,9 @@ it.each([
 it('copies the original for a filter at intensity 0', async () => {
   Object.assign(analysis, {filterId: 'invert', filterIntensity: 0});
   const {imageUri} = await exportFiles({stripGps: false});
-  expect(readFileBytes(imageUri)).toEqual(readFileBytes(analysis.originalUri));
+  expect(readFileBytesSync(imageUri)).toEqual(
+    readFileBytesSync(analysis.originalUri),
+  );
 });
 
 it.each([
@@ -126,7 +128,7 @@ it.each([
   'gives the PDF with stripGps %p the location lines %j',
   async (stripGps, expected) => {
     const {reportUris} = await exportFiles({stripGps});
-    const pages = await readPdfPages(readFileBytes(reportUris[0]));
+    const pages = await readPdfPages(readFileBytesSync(reportUris[0]));
     const texts = pages.flat().map(({text}) => text);
     expect(
       texts.filter(text => /48\.8|35 m|GPS|Paris|location/.test(text)),

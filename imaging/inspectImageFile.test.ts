@@ -84,7 +84,7 @@ describe('inspectImageFile', () => {
       createHeic({width: 10_000, height: 10_001}),
     ],
     [
-      'a JPEG cut in its header',
+      'a JPEG truncated in its header',
       'truncatedFile',
       createCameraJpeg().subarray(0, 100),
     ],
@@ -94,12 +94,12 @@ describe('inspectImageFile', () => {
       createJpeg().subarray(0, -1),
     ],
     [
-      'a large JPEG cut in its scan',
+      'a large JPEG truncated in its scan',
       'truncatedFile',
       padScanData(createJpeg(), 300_000).subarray(0, 200_000),
     ],
     [
-      'a cut JPEG with a complete thumbnail',
+      'a truncated JPEG with a complete thumbnail',
       'truncatedFile',
       createJpeg({
         segments: [createSegment(0xe0, 'JFXX\0\x10', createJpeg())],
@@ -107,23 +107,23 @@ describe('inspectImageFile', () => {
     ],
     ['a JPEG whose end is zeroed', 'truncatedFile', createJpeg().fill(0, -20)],
     [
-      'a PNG cut in its image data',
+      'a PNG truncated in its image data',
       'truncatedFile',
       createPng().subarray(0, -30),
     ],
     ['a PNG without IEND', 'truncatedFile', createPng().subarray(0, -12)],
     [
-      'a HEIC cut in its meta box',
+      'a HEIC truncated in its meta box',
       'truncatedFile',
       createHeic().subarray(0, 60),
     ],
     [
-      'a HEIC cut in its image data',
+      'a HEIC truncated in its image data',
       'truncatedFile',
       createHeic().subarray(0, -1),
     ],
     [
-      'a HEIC cut in its final EXIF',
+      'a HEIC truncated in its final EXIF',
       'truncatedFile',
       createHeic({items: [createExifItem(createCameraTiff())]}).subarray(0, -1),
     ],

@@ -105,7 +105,7 @@ describe('readPhotoMetadata', () => {
 describe.each(Object.entries(createSampleFiles()))(
   'a damaged %s',
   (_format, sample) => {
-    it('is refused with an AppError wherever it is cut', async () => {
+    it('is refused with an AppError wherever it is truncated', async () => {
       await fc.assert(
         fc.asyncProperty(generateTruncations(sample), async bytes => {
           await expect(readMetadata(bytes)).rejects.toBeInstanceOf(AppError);

@@ -44,14 +44,14 @@ const reportFailure = message => {
 };
 
 const processPendingFiles = async preview => {
-  const {page, problems} = await preview.openApp({pagePath: 'corpus.html'});
+  const {page, pageErrors} = await preview.openApp({pagePath: 'corpus.html'});
   while (pendingFileNames.length > 0) {
     const fileName = pendingFileNames.shift();
     await processFile(page, fileName).catch(error =>
       reportFailure(`${fileName}: ${error.message}`),
     );
   }
-  problems.forEach(reportFailure);
+  pageErrors.forEach(reportFailure);
 };
 
 const preview = await startPreview();

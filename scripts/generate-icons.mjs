@@ -5,8 +5,8 @@ import loadCanvasKit from 'canvaskit-wasm';
 
 const CanvasKit = await loadCanvasKit();
 
-const IOS_IMAGES = 'ios/Stillscope/Images.xcassets';
-const ANDROID_DRAWABLES = 'android/app/src/main/res/drawable';
+const IOS_ASSET_DIRECTORY = 'ios/Stillscope/Images.xcassets';
+const ANDROID_DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable';
 const SCALE_SUFFIXES = {1: '', 2: '@2x', 3: '@3x'};
 
 // A drawing is a list of round strokes around the origin.
@@ -115,7 +115,7 @@ for (const [scale, suffix] of Object.entries(SCALE_SUFFIXES)) {
   }
   const logo = renderImage(LOGO, {extent: 100, pixelSize: 120 * scale});
   writeFile(
-    `${IOS_IMAGES}/LaunchLogo.imageset/logo${suffix}.png`,
+    `${IOS_ASSET_DIRECTORY}/LaunchLogo.imageset/logo${suffix}.png`,
     logo.encodeToBytes(),
   );
 }
@@ -126,9 +126,12 @@ const appIcon = renderImage(LOGO, {
   background: '#0E0E0F',
 });
 writeFile(
-  `${IOS_IMAGES}/AppIcon.appiconset/icon.png`,
+  `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/icon.png`,
   removeAlpha(appIcon).encodeToBytes(),
 );
 
 // At this extent the logo fits the 66 dp circle that every launcher mask shows.
-writeFile(`${ANDROID_DRAWABLES}/logo.xml`, formatVectorDrawable(LOGO, 236));
+writeFile(
+  `${ANDROID_DRAWABLE_DIRECTORY}/logo.xml`,
+  formatVectorDrawable(LOGO, 236),
+);

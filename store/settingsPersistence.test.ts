@@ -62,10 +62,10 @@ it.each([
   ['a newer version', services => seedSettings(services, {formatVersion: 2})],
 ])(
   'does not overwrite the settings after %s',
-  async (_description, breakSettings) => {
+  async (_description, injectFault) => {
     let setItem;
     const app = await launchSeededStore({}, async services => {
-      await breakSettings(services);
+      await injectFault(services);
       setItem = jest.spyOn(services.keyValueStore, 'setItem');
     });
 

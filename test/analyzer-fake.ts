@@ -14,7 +14,7 @@ const RAW_DETECTIONS = {
   ],
 };
 
-export const createTextLine = (text, top) => ({
+export const createFullWidthLine = (text, top) => ({
   text,
   confidence: 0.95,
   corners: [
@@ -27,8 +27,8 @@ export const createTextLine = (text, top) => ({
 
 // Two blocks, out of reading order as a platform may return them.
 const TEXT_LINES = [
-  createTextLine('Open daily from 9 to 5', 0.7),
-  createTextLine('Harbour Museum', 0.1),
+  createFullWidthLine('Open daily from 9 to 5', 0.7),
+  createFullWidthLine('Harbour Museum', 0.1),
 ];
 
 // A step's timeout timer would keep Jest alive while its call hangs.

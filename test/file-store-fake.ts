@@ -3,7 +3,7 @@ import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import type {FileStore} from '../services/FileStore';
 
-export const readFileBytes = uri =>
+export const readFileBytesSync = uri =>
   new Uint8Array(fs.readFileSync(fileURLToPath(uri)));
 
 export const doesPathExist = uri => fs.existsSync(fileURLToPath(uri));
@@ -28,7 +28,8 @@ export const writeTemporaryFile = (bytes, fileName = 'photo') => {
   return uri;
 };
 
-const readRange = (uri, {start, end}) => readFileBytes(uri).slice(start, end);
+const readRange = (uri, {start, end}) =>
+  readFileBytesSync(uri).slice(start, end);
 
 /** A FileStore on two new temporary directories. */
 export const createFileStoreFake = (): FileStore => ({

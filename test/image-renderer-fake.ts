@@ -1,5 +1,5 @@
 import piexif from 'piexifjs';
-import {readFileBytes} from './file-store-fake';
+import {readFileBytesSync} from './file-store-fake';
 import {joinBytes, toLatin1} from './fixtures/containers';
 import {renderImageFile} from './render-image-file';
 
@@ -26,7 +26,7 @@ export const createImageRendererFake = fileStore => {
       await fileStore.writeBytes(
         uri,
         renderer.copiesSourceExif && isJpeg
-          ? copyExif(readFileBytes(sourceUri), bytes)
+          ? copyExif(readFileBytesSync(sourceUri), bytes)
           : bytes,
       );
     }),

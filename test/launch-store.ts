@@ -13,7 +13,7 @@ import {createServicesFake} from './services-fake';
 const {setTimeout: setRealTimeout} = global;
 const MAX_POLL_COUNT = 10_000;
 
-export const waitUntil = async isMet => {
+export const waitForCondition = async isMet => {
   for (let pollCount = 0; !isMet(); pollCount++) {
     if (pollCount === MAX_POLL_COUNT) {
       throw new Error(`Condition not met after ${pollCount} polls: ${isMet}`);
@@ -55,7 +55,7 @@ export const launchStore = async (services = createServicesFake()) => {
     },
     /** Waits until exactly the given number of steps of id are running. */
     waitForRunningSteps: (id, expectedCount) =>
-      waitUntil(() => {
+      waitForCondition(() => {
         const statuses = Object.values(app.getAnalysis(id)?.stepStatus ?? {});
         const runningCount = statuses.filter(
           status => status === 'running',

@@ -1,4 +1,4 @@
-import {readFileBytes, writeTemporaryFile} from './file-store-fake';
+import {readFileBytesSync, writeTemporaryFile} from './file-store-fake';
 
 /** A PhotoLibrary whose pickers return the queued photos, and then cancel. */
 export const createPhotoLibraryFake = () => {
@@ -11,7 +11,7 @@ export const createPhotoLibraryFake = () => {
     pickPhoto: jest.fn(takeQueuedPhoto),
     pickOriginalFile: jest.fn(takeQueuedPhoto),
     savePhoto: jest.fn(async uri => {
-      savedPhotos.push({uri, bytes: readFileBytes(uri)});
+      savedPhotos.push({uri, bytes: readFileBytesSync(uri)});
     }),
 
     /** Returns the PickedPhoto that a later pick resolves to. */

@@ -2,7 +2,7 @@ import {decodePDFRawStream, PDFDocument, PDFName} from 'pdf-lib';
 
 const TEXT_OPERATOR_PATTERN = /\/(\w+) [\d.]+ Tf\n(\S+) (\S+) Td\n<(\w*)> Tj/g;
 
-const lookUp = (dictionary, ...keys) =>
+const getNestedEntry = (dictionary, ...keys) =>
   keys.reduce(
     (parent, key) =>
       parent.lookup(typeof key === 'number' ? key : PDFName.of(key)),
@@ -12,11 +12,11 @@ const lookUp = (dictionary, ...keys) =>
 const readStream = stream => Buffer.from(decodePDFRawStream(stream).decode());
 
 const getFont = (page, weight) =>
-  lookUp(page.node, 'Resources', 'Font', weight);
+  getNestedEntry(page.node, 'Resources', 'Font', weight);
 
 /** Maps each glyph's hexadecimal code to its character, as a PDF viewer does. */
 const readCharacterMap = font => {
-  const cmap = readStream(lookUp(font, 'ToUnicode')).toString();
+  const cmap = readStream(getNestedEntry(font, 'ToUnicode')).toString();
   return new Map(
     [...cmap.matchAll(/<(\w{4})> <(\w+)>/g)].map(([, code, utf16]) => [
       code,
@@ -30,7 +30,9 @@ const readPageLines = page => {
     regular: readCharacterMap(getFont(page, 'regular')),
     semibold: readCharacterMap(getFont(page, 'semibold')),
   };
-  const content = readStream(lookUp(page.node, 'Contents', 0)).toString();
+  const content = readStream(
+    getNestedEntry(page.node, 'Contents', 0),
+  ).toString();
   return [...content.matchAll(TEXT_OPERATOR_PATTERN)].map(
     ([, weight, x, y, codes]) => ({
       text: codes.replace(/.{4}/g, code => characterMaps[weight].get(code)),
@@ -47,7 +49,7 @@ export const readPdfPages = async bytes =>
 /** Returns the embedded font file, and the character of each glyph code. */
 export const readPdfFont = async (bytes, weight) => {
   const font = getFont((await PDFDocument.load(bytes)).getPage(0), weight);
-  const file = lookUp(
+  const file = getNestedEntry(
     font,
     'DescendantFonts',
     0,

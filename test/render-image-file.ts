@@ -1,14 +1,14 @@
 import {ImageFormat, Skia} from '@shopify/react-native-skia';
 import {createScaledImage} from '../imaging/skia/renderImage';
 import {AppError} from '../services/AppError';
-import {readFileBytes} from './file-store-fake';
+import {readFileBytesSync} from './file-store-fake';
 
 /** Does with Skia what the native modules do, and returns the encoded bytes. */
 export const renderImageFile = (
   uri,
   {format, isOpaque, colorMatrix = undefined, maxLongSide = Infinity},
 ) => {
-  const data = Skia.Data.fromBytes(readFileBytes(uri));
+  const data = Skia.Data.fromBytes(readFileBytesSync(uri));
   const source = Skia.Image.MakeImageFromEncoded(data);
   if (!source) {
     throw new AppError('damagedFile', `Skia cannot decode ${uri}`);

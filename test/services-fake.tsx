@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {createAnalyticsFake} from '../dev/analytics-fake';
 import {createAnalyzerFake} from './analyzer-fake';
 import {createCameraFake} from './camera-fake';
-import {createFileStoreFake, readFileBytes} from './file-store-fake';
+import {createFileStoreFake, readFileBytesSync} from './file-store-fake';
 import {FONT_PATHS} from './fixtures/fonts';
 import {createImageRendererFake} from './image-renderer-fake';
 import {createKeyValueStoreFake} from './key-value-store-fake';
@@ -32,7 +32,7 @@ const createShareSheetFake = () => {
       shareSheet.sharedFiles = uris.map(uri => ({
         uri,
         name: path.basename(uri),
-        bytes: readFileBytes(uri),
+        bytes: readFileBytesSync(uri),
       }));
     }),
   };

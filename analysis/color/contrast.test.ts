@@ -6,6 +6,6 @@ it.each([
   [118, 118, 118, '#000000'],
   [255, 0, 0, '#000000'],
   [0, 0, 255, '#FFFFFF'],
-])('writes on %i, %i, %i in %s', (r, g, b, expected) => {
+])('gives text on RGB %i, %i, %i the color %s', (r, g, b, expected) => {
   expect(getReadableTextColor({r, g, b})).toBe(expected);
 });

@@ -4,8 +4,8 @@ import {downsampleLuma} from './downsampleLuma';
 
 const {signal} = new AbortController();
 
-/** Enlarges source to a common multiple of both sizes and averages whole blocks. */
-const averageByEnlarging = (source, {width, height}) => {
+/** Upscales source to a common multiple of both sizes and averages whole blocks. */
+const computeAreaAverages = (source, {width, height}) => {
   const sums = new Array(width * height).fill(0);
   for (let y = 0; y < source.height * height; y++) {
     for (let x = 0; x < source.width * width; x++) {
@@ -58,7 +58,7 @@ it('gives the exact area average at any ratio', async () => {
     fc.asyncProperty(plane, side, async (source, maxLongSide) => {
       const target = await downsampleLuma(source, maxLongSide, signal);
 
-      expect([...target.values]).toEqual(averageByEnlarging(source, target));
+      expect([...target.values]).toEqual(computeAreaAverages(source, target));
     }),
     {seed: 1, numRuns: 200},
   );

@@ -15,16 +15,16 @@ export interface StackEntry {
 
 /** The open screens, from Home to the visible one. A modal is pushed like any other. */
 export const createStack = () => {
-  const changes = createEmitter();
+  const changeEmitter = createEmitter();
 
   const setEntries = (nextEntries: StackEntry[]) => {
     entries = nextEntries;
-    changes.emit();
+    changeEmitter.emit();
   };
 
   const createEntry = (route: Route): StackEntry => {
     const key = uniqueId(route.name);
-    const buttonPresses = createEmitter<NavigationButtonId>();
+    const buttonEmitter = createEmitter<NavigationButtonId>();
     const navigator: Navigator = {
       openScreen: async nextRoute =>
         setEntries([...entries, createEntry(nextRoute)]),
@@ -32,14 +32,14 @@ export const createStack = () => {
         setEntries([entries[0], createEntry(nextRoute)]),
       closeScreen: async () =>
         setEntries(entries.filter(entry => entry.key !== key)),
-      addButtonListener: buttonPresses.addListener,
+      addButtonListener: buttonEmitter.addListener,
       isVisible: () => entries.at(-1)?.key === key,
-      addVisibilityListener: changes.addListener,
+      addVisibilityListener: changeEmitter.addListener,
     };
-    return {key, route, navigator, pressButton: buttonPresses.emit};
+    return {key, route, navigator, pressButton: buttonEmitter.emit};
   };
 
   let entries = [createEntry({name: 'Home'})];
 
-  return {getEntries: () => entries, addListener: changes.addListener};
+  return {getEntries: () => entries, addListener: changeEmitter.addListener};
 };

@@ -28,7 +28,3 @@
   font-family: antoutline;
   src: url('/node_modules/@ant-design/icons-react-native/fonts/antoutline.ttf');
 }
-@font-face {
-  font-family: antfill;
-  src: url('/node_modules/@ant-design/icons-react-native/fonts/antfill.ttf');
-}

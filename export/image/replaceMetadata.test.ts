@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {AppError} from '../../services/AppError';
 import {
   createFileStoreFake,
-  readFileBytes,
+  readFileBytesSync,
   writeTemporaryFile,
 } from '../../test/file-store-fake';
 import {
@@ -49,7 +49,7 @@ const stripBytes = async (bytes, format, fileStore = createFileStoreFake()) => {
     {uri, format},
     CONTENT,
   );
-  return readFileBytes(uri);
+  return readFileBytesSync(uri);
 };
 
 describe('replaceMetadata on a JPEG', () => {
@@ -167,7 +167,7 @@ describe.each([
     });
   });
 
-  it('gives an AppError wherever the source is cut', async () => {
+  it('gives an AppError wherever the source is truncated', async () => {
     await fc.assert(
       fc.asyncProperty(generateTruncations(sample), async bytes => {
         await expect(stripBytes(bytes, format)).rejects.toBeInstanceOf(

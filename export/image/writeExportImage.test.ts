@@ -4,7 +4,7 @@ import {AppError} from '../../services/AppError';
 import {
   createFileStoreFake,
   listFilePaths,
-  readFileBytes,
+  readFileBytesSync,
   writeTemporaryFile,
 } from '../../test/file-store-fake';
 import {
@@ -67,7 +67,7 @@ const exportImage = async ({
     colorMatrix,
     metadataPolicy,
   });
-  return readFileBytes(uri);
+  return readFileBytesSync(uri);
 };
 
 const readExportedMetadata = async options =>

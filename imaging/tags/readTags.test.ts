@@ -120,7 +120,7 @@ describe('tags', () => {
   it.each([
     ['EXIF without a TIFF header', createExifSegment('damaged '.repeat(10))],
     [
-      'EXIF whose values are cut off',
+      'EXIF whose values are truncated',
       createExifSegment(POSITION_TIFF.subarray(0, -30)),
     ],
     [
@@ -168,7 +168,7 @@ describe('tags', () => {
     );
   });
 
-  it('never fail an intact picture, however its EXIF is damaged', async () => {
+  it('never fail an intact image, however its EXIF is damaged', async () => {
     const tiffs = fc.oneof(
       generateAlterations(POSITION_TIFF),
       generateTruncations(POSITION_TIFF),

@@ -14,7 +14,7 @@ const createHistory = stepCount => {
 
 const readXmpExif = properties => readSegmentExif(createXmpSegment(properties));
 
-it('repeats only the namespaces of an ancestor after a cut', () => {
+it('repeats only the namespaces of an ancestor after a split', () => {
   const packets = [
     ...splitXmp(
       `<rdf:RDF xmlns:a="urn:a" a:b="1">${'<a:c/>'.repeat(51)}</rdf:RDF>`,

@@ -63,7 +63,7 @@ describe.each(PLATFORMS)('on %s', os => {
     expect(LARGE_CONTENT.subarray(3, -2).equals(readTarget())).toBe(true);
   });
 
-  it('keeps concurrent reads apart', async () => {
+  it('returns its own range to each concurrent read', async () => {
     const results = await Promise.all([
       readRange({start: 1, end: 3}),
       readRange({start: 5, end: 7}),

@@ -11,7 +11,7 @@ const LAUNCH_FLAGS = [
   '--use-fake-device-for-media-stream',
 ];
 
-const findOnPath = () =>
+const findExecutablePath = () =>
   process.env.PATH.split(path.delimiter)
     .flatMap(directory =>
       EXECUTABLE_NAMES.map(name => path.join(directory, name)),
@@ -19,7 +19,7 @@ const findOnPath = () =>
     .find(existsSync);
 
 export const launchChromium = () => {
-  const executablePath = process.env.CHROMIUM_PATH ?? findOnPath();
+  const executablePath = process.env.CHROMIUM_PATH ?? findExecutablePath();
   if (!executablePath) {
     throw new Error(
       `CHROMIUM_PATH is unset, and PATH has none of ${EXECUTABLE_NAMES.join(', ')}`,

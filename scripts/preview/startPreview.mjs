@@ -6,20 +6,20 @@ const ACTION_TIMEOUT_MS = 60_000;
 const PHONE_VIEWPORT = {width: 390, height: 844};
 
 /** Returns a list that collects each error, and each request to another origin. */
-const collectProblems = (context, serverUrl) => {
-  const problems = [];
-  context.on('weberror', webError => problems.push(webError.error().stack));
+const collectPageErrors = (context, serverUrl) => {
+  const pageErrors = [];
+  context.on('weberror', webError => pageErrors.push(webError.error().stack));
   context.on('console', message => {
     if (message.type() === 'error') {
-      problems.push(`${message.text()} (${message.location().url})`);
+      pageErrors.push(`${message.text()} (${message.location().url})`);
     }
   });
   context.on('request', request => {
     if (new URL(request.url()).origin !== new URL(serverUrl).origin) {
-      problems.push(`Request to ${request.url()}`);
+      pageErrors.push(`Request to ${request.url()}`);
     }
   });
-  return problems;
+  return pageErrors;
 };
 
 /** Rejects with the compiler's message if the page's bundle fails to build. */
@@ -46,7 +46,7 @@ export const startPreview = async () => {
       permissions: ['camera', 'clipboard-read', 'clipboard-write'],
       ...pageOptions,
     });
-    const problems = collectProblems(page.context(), server.url);
+    const pageErrors = collectPageErrors(page.context(), server.url);
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.setDefaultNavigationTimeout(BUILD_TIMEOUT_MS);
     // Interception starts asynchronously, so a late listener can miss a chooser.
@@ -56,7 +56,7 @@ export const startPreview = async () => {
     }, standIns);
     await page.goto(new URL(pagePath, server.url).href);
     await waitForBundle(page);
-    return {page, problems};
+    return {page, pageErrors};
   };
 
   const stop = async () => {

@@ -54,7 +54,7 @@ const runFlow = async (
   preview,
   {runSteps, suffix = '', viewport, fontScale},
 ) => {
-  const {page, problems} = await preview.openApp({
+  const {page, pageErrors} = await preview.openApp({
     viewport,
     standIns: {detections: SCENE_DETECTIONS, textLines: [], fontScale},
   });
@@ -82,8 +82,8 @@ const runFlow = async (
     photos: await createPhotos(page, options.photo),
   });
   await page.close();
-  if (problems.length > 0) {
-    throw new Error(problems.join('\n'));
+  if (pageErrors.length > 0) {
+    throw new Error(pageErrors.join('\n'));
   }
 };
 

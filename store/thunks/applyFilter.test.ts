@@ -36,7 +36,7 @@ describe('on a record with Sepia at 80', () => {
     expect(app.getAnalysis('id').filterId).toBe('sepia');
   });
 
-  it('does not bring back a record that is being deleted', async () => {
+  it('does not recreate a record that is being deleted', async () => {
     await Promise.all([
       app.dispatch(deleteAnalysis('id')),
       app.dispatch(applyFilter('id', NOIR)),

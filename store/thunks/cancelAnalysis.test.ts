@@ -4,7 +4,7 @@ import {
   createPickedPhoto,
   launchStore,
   launchWithHangingText,
-  waitUntil,
+  waitForCondition,
 } from '../../test/launch-store';
 import {selectImportFailure, selectPendingImport} from '../imports';
 import {cancelAnalysis} from './cancelAnalysis';
@@ -54,7 +54,7 @@ describe('during the import', () => {
     analyzer.setBehavior('downscale', 'hang');
     photo = createPickedPhoto();
     startedImport = app.startImport(photo);
-    await waitUntil(() => analyzer.downscale.mock.calls.length === 1);
+    await waitForCondition(() => analyzer.downscale.mock.calls.length === 1);
     await app.dispatch(cancelAnalysis(startedImport.analysisId));
   });
 

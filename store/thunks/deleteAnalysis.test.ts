@@ -71,7 +71,7 @@ describe('deleteAllHistory', () => {
     expect(app.listStoredData()).toEqual([]);
   });
 
-  it('removes the others and reports a record that stays', async () => {
+  it('continues after a failed deletion and reports it', async () => {
     const app = await launchSeededStore({recordCount: 3});
     jest
       .spyOn(app.services.keyValueStore, 'removeItem')

@@ -24,13 +24,13 @@ beforeEach(async () => {
   id = await app.analyzePhoto();
 });
 
-const exportTo = destination =>
+const exportRecord = destination =>
   app.dispatch(exportAnalysis({analysisId: id, options: OPTIONS, destination}));
 
 const getExtensions = files => files.map(({uri}) => path.extname(uri));
 
 it('shares the image and the report without an open report', async () => {
-  await exportTo('share');
+  await exportRecord('share');
 
   expect(getExtensions(app.services.shareSheet.sharedFiles)).toEqual([
     '.png',
@@ -39,7 +39,7 @@ it('shares the image and the report without an open report', async () => {
 });
 
 it('saves only the image to Photos', async () => {
-  await exportTo('photos');
+  await exportRecord('photos');
 
   expect(getExtensions(app.services.photoLibrary.savedPhotos)).toEqual([
     '.png',
@@ -53,7 +53,7 @@ it('reports each stage and then the end', async () => {
     observedStates.add(`${state} ${stage}`);
   });
 
-  await exportTo('share');
+  await exportRecord('share');
 
   expect([...observedStates]).toEqual([
     'building image',
@@ -73,14 +73,14 @@ it.each([
       jobState = app.selectState(selectExportJob).state;
     };
 
-    await exportTo(destination);
+    await exportRecord(destination);
 
     expect(jobState).toBe(expected);
   },
 );
 
 it('opens one share sheet for two calls at once', async () => {
-  await Promise.all([exportTo('share'), exportTo('share')]);
+  await Promise.all([exportRecord('share'), exportRecord('share')]);
 
   expect(app.services.shareSheet.shareFiles).toHaveBeenCalledTimes(1);
 });
@@ -88,7 +88,7 @@ it('opens one share sheet for two calls at once', async () => {
 it('renders nothing when storage is low', async () => {
   app.services.fileStore.getFreeByteCount = async () => 1000;
 
-  const errorCode = await exportTo('share');
+  const errorCode = await exportRecord('share');
 
   expect(errorCode).toBe('lowStorage');
   expect(app.services.imageRenderer.renderImage).not.toHaveBeenCalled();
@@ -135,7 +135,7 @@ it.each([
   async (errorCode, destination, serviceName, methodName, error) => {
     rejectCalls(app.services[serviceName], methodName, error);
 
-    await exportTo(destination);
+    await exportRecord(destination);
 
     expect(app.selectState(selectExportJob)).toMatchObject({
       state: 'failed',
@@ -146,17 +146,17 @@ it.each([
 );
 
 it("keeps an earlier export's files when a later one fails", async () => {
-  await exportTo('share');
+  await exportRecord('share');
   const [{uri}] = app.services.shareSheet.sharedFiles;
   rejectCalls(app.services.shareSheet, 'shareFiles');
 
-  await exportTo('share');
+  await exportRecord('share');
 
   expect(doesPathExist(uri)).toBe(true);
 });
 
 it('has its files removed at the next launch', async () => {
-  await exportTo('share');
+  await exportRecord('share');
 
   await app.relaunchApp();
 

@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 import {AppError} from '../../services/AppError';
-import {doesPathExist, readFileBytes} from '../../test/file-store-fake';
+import {doesPathExist, readFileBytesSync} from '../../test/file-store-fake';
 import {decodePixels, encodeJpeg, encodePng} from '../../test/fixtures/images';
 import {createRedBlueHalves} from '../../test/fixtures/pixels';
 import {
@@ -28,7 +28,9 @@ it('stores a summary, a report and three files', async () => {
 it('keeps the bytes of the original', async () => {
   const id = await app.analyzePhoto(createPickedPhoto(JPEG_BYTES));
 
-  expect(readFileBytes(app.getAnalysis(id).originalUri)).toEqual(JPEG_BYTES);
+  expect(readFileBytesSync(app.getAnalysis(id).originalUri)).toEqual(
+    JPEG_BYTES,
+  );
 });
 
 it.each([
@@ -39,7 +41,7 @@ it.each([
 
   const id = await app.analyzePhoto(createPickedPhoto(bytes));
 
-  const {width} = decodePixels(readFileBytes(app.getAnalysis(id)[field]));
+  const {width} = decodePixels(readFileBytesSync(app.getAnalysis(id)[field]));
   expect(width).toBe(expectedWidth);
 });
 
@@ -48,7 +50,7 @@ it('makes a PNG analysis copy of a PNG', async () => {
     createPickedPhoto(encodePng(createRedBlueHalves())),
   );
 
-  const bytes = readFileBytes(app.getAnalysis(id).analysisCopyUri);
+  const bytes = readFileBytesSync(app.getAnalysis(id).analysisCopyUri);
   expect(String.fromCharCode(...bytes.subarray(1, 4))).toBe('PNG');
 });
 
@@ -66,7 +68,7 @@ it('counts the three files as storage used', async () => {
 
   const {originalUri, analysisCopyUri, thumbnailUri} = app.getAnalysis(id);
   const fileSizes = [originalUri, analysisCopyUri, thumbnailUri].map(
-    uri => readFileBytes(uri).length,
+    uri => readFileBytesSync(uri).length,
   );
   expect(app.selectState(selectStoredByteCount)).toBe(sum(fileSizes));
 });

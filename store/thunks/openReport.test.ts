@@ -31,10 +31,10 @@ describe('a stored report', () => {
   );
 
   it('is not kept if it is closed while it loads', async () => {
-    const opening = app.dispatch(openReport(ID));
+    const completion = app.dispatch(openReport(ID));
 
     app.dispatch(closeReport(ID));
-    await opening;
+    await completion;
 
     expect(isInMemory()).toBe(false);
   });

@@ -1,7 +1,7 @@
 import {
   launchWithHangingText,
   rejectCalls,
-  waitUntil,
+  waitForCondition,
 } from '../../test/launch-store';
 import {loadHistory} from './loadHistory';
 
@@ -16,7 +16,9 @@ const relaunchAndHang = async () => {
   const {services} = await app.relaunchApp(({analyzer}) =>
     analyzer.setBehavior('text', 'hang'),
   );
-  await waitUntil(() => services.analyzer.recognizeText.mock.calls.length > 0);
+  await waitForCondition(
+    () => services.analyzer.recognizeText.mock.calls.length > 0,
+  );
 };
 
 const relaunchAndFinish = async prepareServices => {

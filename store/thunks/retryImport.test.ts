@@ -4,7 +4,7 @@ import {
   launchStore,
   listRecordData,
   rejectCalls,
-  waitUntil,
+  waitForCondition,
 } from '../../test/launch-store';
 import {selectImportFailure} from '../imports';
 import {dismissImportFailure} from './dismissImportFailure';
@@ -69,7 +69,7 @@ it('recovers a camera photo whose import the process did not finish', async () =
   const {analyzer} = app.services;
   analyzer.setBehavior('downscale', 'hang');
   app.startImport(createPickedPhoto(), 'camera');
-  await waitUntil(() => analyzer.downscale.mock.calls.length === 1);
+  await waitForCondition(() => analyzer.downscale.mock.calls.length === 1);
   const nextApp = await app.relaunchApp();
 
   const {analysisId, completion} = nextApp.dispatch(retryImport());

@@ -1,5 +1,9 @@
 import {changeAppState} from '../../test/app-state';
-import {launchStore, rejectCalls, waitUntil} from '../../test/launch-store';
+import {
+  launchStore,
+  rejectCalls,
+  waitForCondition,
+} from '../../test/launch-store';
 import {launchSeededStore} from '../../test/seed-storage';
 import {setAnalyticsEnabled} from './setAnalyticsEnabled';
 import {trackEvent} from './trackEvent';
@@ -9,7 +13,7 @@ const trackFilter = app =>
 
 afterEach(() => changeAppState('active'));
 
-it('hands over no event and reads no identifier by default', async () => {
+it('tracks no event and reads no identifier by default', async () => {
   const {analyzePhoto, services} = await launchStore();
   services.permissions.statuses.tracking = 'granted';
 
@@ -41,7 +45,7 @@ describe('with statistics on and tracking granted at launch', () => {
   it('describes an analysis with counts, enums and both identifiers', async () => {
     await app.analyzePhoto();
 
-    await waitUntil(() => services.analyticsClient.events.length > 0);
+    await waitForCondition(() => services.analyticsClient.events.length > 0);
     expect(services.analyticsClient.events).toEqual([
       {
         event: 'analysisFinished',

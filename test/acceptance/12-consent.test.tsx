@@ -11,7 +11,7 @@ const toggleStatistics = async () => {
   await pressTopBarButton('back');
 };
 
-it('hands the analytics client no event while statistics are off', async () => {
+it('tracks no event while statistics are off', async () => {
   const {services} = await renderApp();
 
   await analyzePhoto(services);
@@ -19,7 +19,7 @@ it('hands the analytics client no event while statistics are off', async () => {
   expect(services.analyticsClient.events).toEqual([]);
 });
 
-it('hands it an event once the user has turned statistics on', async () => {
+it('tracks an event once the user has turned statistics on', async () => {
   const {services} = await renderApp();
   await toggleStatistics();
 
@@ -30,7 +30,7 @@ it('hands it an event once the user has turned statistics on', async () => {
   ]);
 });
 
-it('hands it no event after the user has turned statistics off again', async () => {
+it('tracks no event after the user has turned statistics off again', async () => {
   const {services} = await renderApp();
   await toggleStatistics();
   await toggleStatistics();

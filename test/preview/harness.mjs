@@ -11,12 +11,12 @@ after(preview.stop);
  */
 export const testApp = (name, runSteps) =>
   test(name, async context => {
-    const {page, problems} = await preview.openApp({deviceScaleFactor: 1});
+    const {page, pageErrors} = await preview.openApp({deviceScaleFactor: 1});
     context.after(() => page.close());
     try {
       await runSteps(page);
     } finally {
       // A crash explains a failure better than the timeout that follows it.
-      assert.deepEqual(problems, []);
+      assert.deepEqual(pageErrors, []);
     }
   });

@@ -4,7 +4,7 @@ import without from 'lodash/without';
 import {selectAnalyses, selectUnreadableRecords} from '../../store/history';
 import {selectSettings} from '../../store/settings';
 import {retryImport} from '../../store/thunks/retryImport';
-import {readFileBytes} from '../file-store-fake';
+import {readFileBytesSync} from '../file-store-fake';
 import {launchStore, listRecordData} from '../launch-store';
 import {
   createServicesWithHistory,
@@ -45,7 +45,9 @@ const expectWholeRecord = async (app, id) => {
     storedByteCount,
     thumbnailUri,
   } = app.getAnalysis(id);
-  const files = [originalUri, analysisCopyUri, thumbnailUri].map(readFileBytes);
+  const files = [originalUri, analysisCopyUri, thumbnailUri].map(
+    readFileBytesSync,
+  );
   expect(sum(files.map(bytes => bytes.length))).toBe(storedByteCount);
 
   const report = await app.loadReport(id);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import {selectSettings} from '../../store/settings';
-import {readFileBytes} from '../file-store-fake';
+import {readFileBytesSync} from '../file-store-fake';
 import {decodePixels} from '../fixtures/images';
 import {base64Files, entries} from '../fixtures/stored-data-v1.json';
 import {createKeyValueStoreFake} from '../key-value-store-fake';
@@ -64,7 +64,9 @@ describe.each([
   it.each(['originalUri', 'analysisCopyUri', 'thumbnailUri'])(
     'has an image at %s',
     field => {
-      const {width} = decodePixels(readFileBytes(app.getAnalysis(id)[field]));
+      const {width} = decodePixels(
+        readFileBytesSync(app.getAnalysis(id)[field]),
+      );
 
       expect(width).toBe(expectedWidth);
     },

@@ -25,7 +25,7 @@ it('shows only the tags that match the search', async () => {
   expect(getRowLabels()).toEqual(['Model, Canon EOS R6']);
 });
 
-it('says so when no tag matches', async () => {
+it('shows an empty state when no tag matches', async () => {
   await renderAllTags();
 
   await searchTags('zebra');

@@ -14,7 +14,7 @@ beforeEach(async () => {
   ({services} = await renderApp());
 });
 
-const leaveAndReturn = async () => {
+const suspendAndResumeApp = async () => {
   await act(async () => changeAppState('background'));
   await act(async () => changeAppState('active'));
 };
@@ -42,7 +42,7 @@ describe('permission', () => {
     await answerPrompt('requestable');
     await findRole('button', 'Open Settings');
 
-    await leaveAndReturn();
+    await suspendAndResumeApp();
 
     expect(services.permissions.requestAccess).toHaveBeenCalledTimes(1);
   });
@@ -52,7 +52,7 @@ describe('permission', () => {
     await pressButton('Open Settings');
     services.permissions.statuses.camera = 'granted';
 
-    await leaveAndReturn();
+    await suspendAndResumeApp();
 
     expect(await findRole('button', 'Take photo')).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('permission', () => {
   });
 });
 
-describe('without a camera picture', () => {
+describe('without a camera preview', () => {
   it.each([
     ['starting', 'Starting the camera'],
     ['unavailable', 'No camera found'],

@@ -45,7 +45,7 @@ const openShareSheet = async ({shareSheet}) => {
   return () => act(async () => closeShareSheet());
 };
 
-const startEndlessBuild = async ({fileStore}) => {
+const startHangingBuild = async ({fileStore}) => {
   fileStore.getFreeByteCount = () => new Promise(() => {});
   await pressButton('Share');
 };
@@ -133,7 +133,7 @@ describe('options', () => {
 
 describe('building', () => {
   it('shows the current stage', async () => {
-    await startEndlessBuild(await renderExport());
+    await startHangingBuild(await renderExport());
 
     expect(
       await findRole('progressbar', 'Preparing the photo'),
@@ -141,7 +141,7 @@ describe('building', () => {
   });
 
   it('keeps the options that the build started with', async () => {
-    await startEndlessBuild(await renderExport());
+    await startHangingBuild(await renderExport());
 
     await pressRole('switch', 'Strip GPS');
 

@@ -4,7 +4,7 @@ import {Image, ScrollView} from 'react-native';
 import {getFilterSelection} from '../../analysis/filterSelection';
 import {AppError} from '../../services/AppError';
 import {selectAnalyses} from '../../store/history';
-import {readFileBytes} from '../../test/file-store-fake';
+import {readFileBytesSync} from '../../test/file-store-fake';
 import {openFilters} from '../../test/filters-screen';
 import {createCameraJpeg} from '../../test/fixtures/metadata';
 import {createPixels} from '../../test/fixtures/pixels';
@@ -91,7 +91,7 @@ it('saves the chosen filter at intensity 100 with Apply', async () => {
 it('leaves the original file unchanged', async () => {
   await applyFilter('Sepia');
 
-  expect(readFileBytes(getAnalysis().originalUri)).toEqual(PHOTO_BYTES);
+  expect(readFileBytesSync(getAnalysis().originalUri)).toEqual(PHOTO_BYTES);
 });
 
 it('saves nothing when it is closed without Apply', async () => {

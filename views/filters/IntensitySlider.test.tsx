@@ -34,7 +34,7 @@ beforeEach(async () => {
 const getSlider = () =>
   getScreen().getByRole('adjustable', {name: 'Intensity'});
 
-const dragThrough = (...positions) =>
+const dragSlider = (...positions) =>
   act(async () =>
     fireGestureHandler(
       getByGestureTestId('intensityPan'),
@@ -58,22 +58,22 @@ it.each([
   [112, 50],
   [210, 99],
 ])('jumps at a touch on x = %d to intensity %d', async (x, expected) => {
-  await dragThrough(x);
+  await dragSlider(x);
 
   await waitForIntensity(expected);
 });
 
 it('stops at 100 beyond the end of the track', async () => {
-  await dragThrough(112);
+  await dragSlider(112);
   await waitForIntensity(50);
 
-  await dragThrough(112, 400);
+  await dragSlider(112, 400);
 
   await waitForIntensity(100);
 });
 
 it('blends the preview between the original and the filter', async () => {
-  await dragThrough(212, 120, 52);
+  await dragSlider(212, 120, 52);
 
   await waitUntil(() => expect(readPreviewColor(0, 0)).toEqual([204, 51, 51]));
 });
@@ -83,20 +83,20 @@ it('does not render the preview again during a drag', async () => {
     getScreen().UNSAFE_getByType(FilteredPhoto).props;
   const initialProps = getPreviewProps();
 
-  await dragThrough(212, 120, 52);
+  await dragSlider(212, 120, 52);
 
   await waitForIntensity(20);
   expect(getPreviewProps()).toBe(initialProps);
 });
 
 it('ends the histogram on the final intensity', async () => {
-  await dragThrough(212, 12, 112);
+  await dragSlider(212, 12, 112);
 
   expect(await findRole('img', /100% midtones/)).toBeOnTheScreen();
 });
 
 it('saves the final intensity with Apply', async () => {
-  await dragThrough(212, 120, 52);
+  await dragSlider(212, 120, 52);
 
   await pressButton('Apply');
 
@@ -105,7 +105,7 @@ it('saves the final intensity with Apply', async () => {
 });
 
 it('returns to 100 for another filter', async () => {
-  await dragThrough(52);
+  await dragSlider(52);
   await waitForIntensity(20);
 
   await pressRole('radio', 'Mono');
@@ -120,7 +120,7 @@ it.each([
 ])(
   'moves with the %s action from x = %d to intensity %d',
   async (actionName, x, expected) => {
-    await dragThrough(x);
+    await dragSlider(x);
 
     await performAction(actionName);
 

@@ -34,9 +34,9 @@ describe('history', () => {
 
   it('loads on Try again after a failed read', async () => {
     const services = createServicesFake();
-    const fault = rejectCalls(services.keyValueStore, 'getAllKeys');
+    const readSpy = rejectCalls(services.keyValueStore, 'getAllKeys');
     await renderApp(services);
-    fault.mockRestore();
+    readSpy.mockRestore();
 
     await pressButton('Try again');
 

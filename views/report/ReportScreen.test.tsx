@@ -31,7 +31,7 @@ it('returns to Home after Delete', async () => {
   expect(await findText('Analyze your first photo')).toBeVisible();
 });
 
-it('deletes nothing on a double tap of Delete', async () => {
+it('disables the confirming Delete button during a double tap', async () => {
   await renderReport();
 
   fireEvent.press(getScreen().getByRole('button', {name: 'Delete'}));
@@ -43,10 +43,10 @@ it('deletes nothing on a double tap of Delete', async () => {
 
 it('loads on Try again after a failed read', async () => {
   const {services} = await renderApp(await createServicesWithHistory(1));
-  const fault = rejectCalls(services.keyValueStore, 'getItem');
+  const readSpy = rejectCalls(services.keyValueStore, 'getItem');
   await pressButton(/^Dog/);
   await findText("Couldn't open this report");
-  fault.mockRestore();
+  readSpy.mockRestore();
 
   await pressButton('Try again');
 

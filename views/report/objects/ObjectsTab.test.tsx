@@ -40,7 +40,7 @@ it('highlights a tapped label on the photo', async () => {
   expect(getScreen().getByText('Outdoor 80%')).toBeVisible();
 });
 
-it('says so when nothing was detected', async () => {
+it('shows an empty state when nothing was detected', async () => {
   const services = createServicesFake();
   services.analyzer.rawDetections = {scene: [], regions: []};
 

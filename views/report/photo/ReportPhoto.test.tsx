@@ -41,7 +41,7 @@ const fireGesture = (testId, events) =>
     ]),
   );
 
-const holdPhotoAt = widthFraction =>
+const longPressPhoto = widthFraction =>
   fireGesture('photo.eyedropper', [{x: WINDOW_WIDTH * widthFraction, y: 100}]);
 
 const pinchLeftEdge = scales =>
@@ -59,7 +59,7 @@ describe('the eyedropper', () => {
     async (widthFraction, expected) => {
       await renderPhoto();
 
-      await holdPhotoAt(widthFraction);
+      await longPressPhoto(widthFraction);
 
       expect(await findRole('button', `Picked HEX, ${expected}`)).toBeVisible();
     },
@@ -69,7 +69,7 @@ describe('the eyedropper', () => {
     await renderPhoto();
     await pinchLeftEdge([4]);
 
-    await holdPhotoAt(0.75);
+    await longPressPhoto(0.75);
 
     expect(await findRole('button', 'Picked HEX, #FF0000')).toBeVisible();
   });
@@ -81,14 +81,14 @@ describe('the eyedropper', () => {
       store.dispatch(applyFilter(id, {filterId: 'invert', intensity: 100})),
     );
 
-    await holdPhotoAt(0.25);
+    await longPressPhoto(0.25);
 
     expect(await findRole('button', 'Picked HEX, #FF0000')).toBeVisible();
   });
 
   it('copies the RGB of the picked color', async () => {
     const {services} = await renderPhoto();
-    await holdPhotoAt(0.75);
+    await longPressPhoto(0.75);
 
     await pressButton(/^Picked RGB/);
 

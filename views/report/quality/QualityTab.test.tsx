@@ -40,7 +40,7 @@ it('outlines the one sharp tile with the Focus overlay', async () => {
   );
 });
 
-it('says so when the Focus overlay has nothing to mark', async () => {
+it('shows a message when the Focus overlay has nothing to mark', async () => {
   await renderGreyPhoto(() => 128);
 
   await pressRole('radio', 'Focus');

@@ -1,4 +1,4 @@
-import {createTextLine} from '../../../test/analyzer-fake';
+import {createFullWidthLine} from '../../../test/analyzer-fake';
 import {
   getScreen,
   pressButton,
@@ -10,7 +10,7 @@ import {createServicesFake} from '../../../test/services-fake';
 const renderLines = texts => {
   const services = createServicesFake();
   services.analyzer.textLines = texts.map((text, index) =>
-    createTextLine(text, 0.1 + index * 0.06),
+    createFullWidthLine(text, 0.1 + index * 0.06),
   );
   return renderReport({tab: 'Text', services});
 };
@@ -66,7 +66,7 @@ it("makes a block's text selectable", async () => {
   );
 });
 
-it('says so when there is no text', async () => {
+it('shows an empty state when there is no text', async () => {
   await renderLines([]);
 
   expect(getScreen().getByText('No text found')).toBeVisible();
