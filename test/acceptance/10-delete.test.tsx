@@ -24,7 +24,9 @@ const deleteNewerOfTwoRecords = async () => {
   await findText('Delete this analysis?');
   await pressButton('Delete');
   await waitUntil(() =>
-    expect(getScreen().queryByText('Delete this analysis?')).toBeNull(),
+    expect(
+      getScreen().queryByText('Delete this analysis?'),
+    ).not.toBeOnTheScreen(),
   );
   return {services, olderId};
 };

@@ -46,7 +46,7 @@ const applyFilter = async filterName => {
 
 const waitForThumbnails = () =>
   waitUntil(() =>
-    expect(getScreen().UNSAFE_getAllByType(Image)).toHaveLength(18),
+    expect(getScreen().UNSAFE_getAllByType(Image).length).toBe(18),
   );
 
 it('shows a loading state until the photo is read', async () => {

@@ -80,7 +80,7 @@ describe('deletion', () => {
     const services = await requestDeletion();
 
     await pressButton('Delete');
-    await waitUntil(() => expect(getHistoryRows()).toHaveLength(0));
+    await waitUntil(() => expect(getHistoryRows().length).toBe(0));
 
     expect(services.haptics.playTap).toHaveBeenCalledTimes(1);
   });
